@@ -1,0 +1,28 @@
+import { SKY_PALETTE } from './sky'
+
+export const INK_PALETTE = {
+  ...SKY_PALETTE,
+  background: '#000000',
+  backgroundTop: '#111113',
+  accent: '#f4f4f5',
+  onAccent: '#09090b',
+  sunrise: '#fafafa',
+  sunset: '#b9b9c2',
+  night: '#161618',
+  astronomical: '#2b2b30',
+  nautical: '#46464e',
+  civil: '#74747e',
+  blue: '#a3b3c9',
+  golden: '#fbbf24',
+  day: '#fafafa',
+  dayHighlight: '#ffffff',
+  dayShade: '#d4d4d8',
+  skyDayTop: '#0c0c0e',
+  skyDayBottom: '#202024',
+  skyHorizonTop: '#09090a',
+  skyHorizonBottom: '#221b10',
+  skyTwilightTop: '#050506',
+  skyTwilightBottom: '#121218',
+  skyNightTop: '#000000',
+  skyNightBottom: '#050506',
+}
