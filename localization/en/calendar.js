@@ -1,0 +1,42 @@
+export default {
+  calendar: {
+    today: 'Back to today',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    gains: 'gains {{duration}} of daylight',
+    loses: 'loses {{duration}} of daylight',
+    unchanged: {
+      normal: 'daylight barely changes',
+      polarDay: 'sun up all month',
+      polarNight: 'sun down all month',
+    },
+    nextDay: '{{offset}} after midnight',
+    previousDay: '{{offset}} the evening before',
+    yearTitle: 'Daylight in {{year}}',
+    yearSummary: 'Daylight in {{year}} ranges from {{shortest}} to {{longest}} a day.',
+    upcoming: {
+      solstice: 'Solstice {{distance}}',
+      equinox: 'Equinox {{distance}}',
+    },
+    longestDay: 'Longest day',
+    shortestDay: 'Shortest day',
+    earliestSunrise: 'Earliest sunrise',
+    latestSunset: 'Latest sunset',
+  },
+  seasons: {
+    marchEquinox: 'March equinox',
+    juneSolstice: 'June solstice',
+    septemberEquinox: 'September equinox',
+    decemberSolstice: 'December solstice',
+  },
+  detail: {
+    previousDay: 'Previous day',
+    nextDay: 'Next day',
+    change: '{{change}} from {{weekday}}',
+    maxElevation: 'Max elevation',
+    solarEnergy: 'Solar energy',
+    peakUv: 'Peak UV',
+    estimateNote: 'Energy and UV are clear-sky estimates',
+    timeline: 'Timeline',
+  },
+}

@@ -1,0 +1,41 @@
+export default {
+  notifications: {
+    title: 'Notifications',
+    channel: 'Sun alerts',
+    kinds: {
+      sunrise: 'Sunrise',
+      sunset: 'Sunset',
+      goldenHour: 'Golden hour',
+    },
+    switches: {
+      sunrise: 'Sunrise',
+      sunset: 'Sunset',
+      goldenHour: 'Golden-hour alert',
+      summary: 'Daily summary',
+    },
+    descriptions: {
+      goldenHour: 'Each morning and evening',
+      summary: 'Day and night length',
+    },
+    offset: {
+      before: '{{minutes}} min before',
+      onTime: 'At the time',
+      after: '{{minutes}} min after',
+    },
+    summaryTime: 'Time',
+    summaryTimeMessage: 'It arrives at this local time in your active place.',
+    next: 'Next: {{time}}',
+    noneDue: 'None in the next 7 days',
+    needsPlace: 'Add a place to get alerts',
+    blocked: 'Notifications are turned off for Daywheel.',
+    inexact: 'Alerts can be up to an hour late until you allow alarms and reminders.',
+    allowExact: 'Allow',
+    titleBefore: '{{event}} in {{minutes}} min',
+    titleAfter: '{{event}} was {{minutes}} min ago',
+    titleAfter_goldenHour: 'Golden hour began {{minutes}} min ago',
+    eventBody: '{{event}} at {{time}} · {{place}}',
+    intervalBody: 'From {{time}} to {{endTime}} · {{place}}',
+    summaryTitle: 'Today’s daylight · {{place}}',
+    summaryBody: 'Day {{day}} ({{change}}), night {{night}}.',
+  },
+}

@@ -1,0 +1,61 @@
+export default {
+  outlook: {
+    title: 'Light outlook',
+    today: {
+      morning: 'This morning',
+      midday: 'Today, midday',
+      evening: 'This evening',
+    },
+    otherDay: {
+      morning: '{{day}} morning',
+      midday: '{{day}}, midday',
+      evening: '{{day}} evening',
+    },
+    lockedTitle: 'The next 5 days',
+    lockedSubtitle: 'Pick the best morning or evening',
+    emptyTitle: 'No golden hour in the next 5 days',
+    emptySubtitle: 'The calendar shows when low sun returns.',
+  },
+  moon: {
+    title: 'Moon',
+    illumination: '{{percent}}% illuminated',
+    moonrise: 'Moonrise',
+    moonset: 'Moonset',
+    nextFull: 'Next full moon',
+    nextNew: 'Next new moon',
+    phases: {
+      new: 'New moon',
+      waxingCrescent: 'Waxing crescent',
+      firstQuarter: 'First quarter',
+      waxingGibbous: 'Waxing gibbous',
+      full: 'Full moon',
+      waningGibbous: 'Waning gibbous',
+      lastQuarter: 'Last quarter',
+      waningCrescent: 'Waning crescent',
+    },
+    darkSky: {
+      title: 'Dark-sky hours',
+      noNight: 'None: the sky never gets fully dark',
+      moonUp: 'None: the moon is up all night',
+    },
+  },
+  alignment: {
+    title: 'Sun alignment',
+    teaser: 'When does the sun set down this street?',
+    event: 'Sunrise or sunset',
+    bearing: 'Bearing',
+    decrease: 'Decrease the bearing by 1°',
+    increase: 'Increase the bearing by 1°',
+    results: 'In the next 12 months',
+    closest: 'Closest',
+    impossible: {
+      sunrise: 'The sun never rises there',
+      sunset: 'The sun never sets there',
+    },
+    range: {
+      sunrise: 'Here it rises between {{from}} and {{to}}.',
+      sunset: 'Here it sets between {{from}} and {{to}}.',
+    },
+    note: 'Bearings are from true north, for a flat horizon.',
+  },
+}

@@ -1,0 +1,38 @@
+export default {
+  settings: {
+    theme: 'Theme',
+    display: 'Display',
+    goldenHourSubtitle: 'Show it on the dial and in timelines',
+    units: 'Units',
+    metric: 'Metric',
+    imperial: 'Imperial',
+    about: 'About',
+    version: 'Daywheel {{version}}',
+  },
+  themes: {
+    Sky: 'Sky',
+    Ink: 'Ink',
+    Paper: 'Paper',
+    Aurora: 'Aurora',
+    Ember: 'Ember',
+    Orchid: 'Orchid',
+    Glacier: 'Glacier',
+    Dune: 'Dune',
+    Lagoon: 'Lagoon',
+    Moss: 'Moss',
+    Blossom: 'Blossom',
+    Darkroom: 'Darkroom',
+  },
+  widget: {
+    title: 'Widget',
+    appearance: 'Widget appearance',
+    appearanceSubtitle: 'Theme, weather and golden hour',
+    showWeather: 'Show weather',
+    showGoldenHour: 'Show golden hour',
+    instructions:
+      'To add a widget, touch and hold your home screen and pick Daywheel. Times follow your phone’s clock format.',
+    change: '{{change}} from yesterday',
+    goldenHour: 'Golden {{interval}}',
+    expired: 'Open Daywheel to update',
+  },
+}

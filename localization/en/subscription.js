@@ -1,0 +1,60 @@
+export default {
+  subscription: {
+    title: 'Full access',
+    teaser: '5 days ahead, every place, every theme',
+    active: 'Active',
+    trialEnds: 'Free trial until {{date}}',
+    renews: 'Renews on {{date}}',
+    ends: 'Ends on {{date}}',
+    awaitingRenewal: 'Waiting for the store to confirm your renewal',
+    manage: 'Manage subscription',
+    restore: 'Restore purchases',
+    restored: 'Full access restored',
+    nothingToRestore: 'No active subscription was found for this store account.',
+  },
+  paywall: {
+    title: 'Plan around the light',
+    benefits: {
+      futureDays: 'Spin up to 5 days ahead',
+      dateDetail: 'Full details for any date',
+      places: 'Unlimited places',
+      lightOutlook: 'Light outlook for the week',
+      alignment: 'Sun alignment finder',
+      goldenHourAlert: 'Golden-hour alerts',
+      summary: 'Daily daylight summary',
+      themes: 'Every theme',
+      widgetStyle: 'A widget in your own style',
+    },
+    plan: 'Full access, yearly',
+    perYear: '/ year',
+    periods: {
+      day_one: '{{count}} day',
+      day_other: '{{count}} days',
+      month_one: '{{count}} month',
+      month_other: '{{count}} months',
+      year_one: '{{count}} year',
+      year_other: '{{count}} years',
+    },
+    trial: {
+      summary: 'First {{trial}} free',
+      action: 'Start free trial',
+      terms:
+        '{{trial}} free, then {{price}} a year. Renews until you cancel in your store account. Today’s sun and weather stay free.',
+    },
+    standard: {
+      summary: 'Billed once a year',
+      action: 'Subscribe',
+      terms:
+        '{{price}} a year. Renews until you cancel in your store account. Today’s sun and weather stay free.',
+    },
+    loading: 'Getting the price…',
+    waiting: 'Waiting for the store…',
+    continueFree: 'Keep the free version',
+    links: {
+      terms: 'Terms',
+      privacy: 'Privacy',
+    },
+    successTitle: 'Full access unlocked',
+    successMessage: 'Thank you for supporting Daywheel.',
+  },
+}

@@ -1,0 +1,42 @@
+export default {
+  calendar: {
+    today: 'Volver a hoy',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+    gains: 'gana {{duration}} de luz',
+    loses: 'pierde {{duration}} de luz',
+    unchanged: {
+      normal: 'la luz apenas cambia',
+      polarDay: 'sol todo el mes',
+      polarNight: 'sin sol todo el mes',
+    },
+    nextDay: '{{offset}} tras la medianoche',
+    previousDay: '{{offset}} la noche anterior',
+    yearTitle: 'Luz en {{year}}',
+    yearSummary: 'En {{year}}, el día dura entre {{shortest}} y {{longest}}.',
+    upcoming: {
+      solstice: 'Solsticio {{distance}}',
+      equinox: 'Equinoccio {{distance}}',
+    },
+    longestDay: 'Día más largo',
+    shortestDay: 'Día más corto',
+    earliestSunrise: 'Salida más temprana',
+    latestSunset: 'Puesta más tardía',
+  },
+  seasons: {
+    marchEquinox: 'Equinoccio de marzo',
+    juneSolstice: 'Solsticio de junio',
+    septemberEquinox: 'Equinoccio de septiembre',
+    decemberSolstice: 'Solsticio de diciembre',
+  },
+  detail: {
+    previousDay: 'Día anterior',
+    nextDay: 'Día siguiente',
+    change: '{{change}} desde el {{weekday}}',
+    maxElevation: 'Altura máx.',
+    solarEnergy: 'Energía',
+    peakUv: 'UV máx.',
+    estimateNote: 'Energía y UV estimados sin nubes',
+    timeline: 'Cronología',
+  },
+}

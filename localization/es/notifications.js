@@ -1,0 +1,41 @@
+export default {
+  notifications: {
+    title: 'Notificaciones',
+    channel: 'Avisos del sol',
+    kinds: {
+      sunrise: 'Salida del sol',
+      sunset: 'Puesta del sol',
+      goldenHour: 'Hora dorada',
+    },
+    switches: {
+      sunrise: 'Salida del sol',
+      sunset: 'Puesta del sol',
+      goldenHour: 'Aviso de hora dorada',
+      summary: 'Resumen diario',
+    },
+    descriptions: {
+      goldenHour: 'Cada mañana y cada tarde',
+      summary: 'Duración del día y la noche',
+    },
+    offset: {
+      before: '{{minutes}}\u00a0min antes',
+      onTime: 'En el momento',
+      after: '{{minutes}}\u00a0min después',
+    },
+    summaryTime: 'Hora',
+    summaryTimeMessage: 'Llega a esta hora local del lugar activo.',
+    next: 'Próximo: {{time}}',
+    noneDue: 'Ninguno en los próximos 7 días',
+    needsPlace: 'Añade un lugar para recibir avisos',
+    blocked: 'Las notificaciones de Daywheel están desactivadas.',
+    inexact: 'Los avisos pueden retrasarse una hora si no permites alarmas y recordatorios.',
+    allowExact: 'Permitir',
+    titleBefore: '{{event}} en {{minutes}}\u00a0min',
+    titleAfter: '{{event}} hace {{minutes}}\u00a0min',
+    titleAfter_goldenHour: 'La hora dorada empezó hace {{minutes}}\u00a0min',
+    eventBody: '{{event}}: {{time}} · {{place}}',
+    intervalBody: 'De {{time}} a {{endTime}} · {{place}}',
+    summaryTitle: 'La luz de hoy · {{place}}',
+    summaryBody: 'Día {{day}} ({{change}}), noche {{night}}.',
+  },
+}

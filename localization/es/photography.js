@@ -1,0 +1,61 @@
+export default {
+  outlook: {
+    title: 'Próximas horas doradas',
+    today: {
+      morning: 'Esta mañana',
+      midday: 'Este mediodía',
+      evening: 'Esta tarde',
+    },
+    otherDay: {
+      morning: '{{day}}, amanecer',
+      midday: '{{day}}, mediodía',
+      evening: '{{day}}, atardecer',
+    },
+    lockedTitle: 'Los próximos 5 días',
+    lockedSubtitle: 'Elige el mejor amanecer o atardecer',
+    emptyTitle: 'Sin hora dorada en 5 días',
+    emptySubtitle: 'El calendario muestra cuándo vuelve el sol bajo.',
+  },
+  moon: {
+    title: 'Luna',
+    illumination: 'Iluminada al {{percent}}\u00a0%',
+    moonrise: 'Salida de la luna',
+    moonset: 'Puesta de la luna',
+    nextFull: 'Próxima luna llena',
+    nextNew: 'Próxima luna nueva',
+    phases: {
+      new: 'Luna nueva',
+      waxingCrescent: 'Luna creciente',
+      firstQuarter: 'Cuarto creciente',
+      waxingGibbous: 'Gibosa creciente',
+      full: 'Luna llena',
+      waningGibbous: 'Gibosa menguante',
+      lastQuarter: 'Cuarto menguante',
+      waningCrescent: 'Luna menguante',
+    },
+    darkSky: {
+      title: 'Horas de cielo oscuro',
+      noNight: 'Ninguna: no llega a oscurecer del todo',
+      moonUp: 'Ninguna: hay luna toda la noche',
+    },
+  },
+  alignment: {
+    title: 'Alineación del sol',
+    teaser: '¿Cuándo se pone al fondo de esta calle?',
+    event: 'Salida o puesta',
+    bearing: 'Rumbo',
+    decrease: 'Reducir el rumbo 1°',
+    increase: 'Aumentar el rumbo 1°',
+    results: 'En los próximos 12 meses',
+    closest: 'El más cercano',
+    impossible: {
+      sunrise: 'El sol nunca sale por ahí',
+      sunset: 'El sol nunca se pone por ahí',
+    },
+    range: {
+      sunrise: 'Aquí sale entre {{from}} y {{to}}.',
+      sunset: 'Aquí se pone entre {{from}} y {{to}}.',
+    },
+    note: 'Rumbos desde el norte geográfico, con horizonte llano.',
+  },
+}

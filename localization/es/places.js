@@ -1,0 +1,31 @@
+export default {
+  places: {
+    currentLocation: 'Ubicación actual',
+    useCurrentLocation: 'Usar mi ubicación',
+    locating: 'Buscando tu ubicación…',
+    locationRevoked: 'El acceso a la ubicación está desactivado; se usa la última conocida.',
+    searchLabel: 'Ciudad o coordenadas',
+    clearSearch: 'Borrar la búsqueda',
+    noMatch: 'No se encontró el lugar',
+    noMatchMessage:
+      'Revisa la ortografía, prueba con una localidad cercana o escribe coordenadas como 59,91 10,75.',
+    invalidCoordinates: 'Revisa las coordenadas',
+    searchErrorMessage: 'Tus lugares guardados siguen funcionando.',
+    saved: 'Guardados',
+    empty: 'Aún no hay lugares',
+    emptyMessage: 'Busca cualquier localidad del mundo o escribe sus coordenadas.',
+    editHint: 'Desliza o mantén pulsado un lugar para editarlo.',
+    rename: 'Renombrar',
+    renameTitle: 'Renombrar el lugar',
+    nameLabel: 'Nombre del lugar',
+    delete: 'Eliminar',
+    deleted: 'Lugar eliminado: {{name}}',
+    undo: 'Deshacer',
+    limit: {
+      title: 'Un lugar guardado es gratis',
+      message: 'Cambia {{current}} por {{next}}, o conserva ambos con el acceso completo.',
+      upgrade: 'Conservar ambos',
+      replace: 'Reemplazar {{current}}',
+    },
+  },
+}

@@ -1,0 +1,38 @@
+export default {
+  settings: {
+    theme: 'Tema',
+    display: 'Pantalla',
+    goldenHourSubtitle: 'En la esfera y las cronologías',
+    units: 'Unidades',
+    metric: 'Métrico',
+    imperial: 'Imperial',
+    about: 'Información',
+    version: 'Daywheel {{version}}',
+  },
+  themes: {
+    Sky: 'Cielo',
+    Ink: 'Tinta',
+    Paper: 'Papel',
+    Aurora: 'Aurora',
+    Ember: 'Brasa',
+    Orchid: 'Orquídea',
+    Glacier: 'Glaciar',
+    Dune: 'Duna',
+    Lagoon: 'Laguna',
+    Moss: 'Musgo',
+    Blossom: 'Pétalo',
+    Darkroom: 'Revelado',
+  },
+  widget: {
+    title: 'Widget',
+    appearance: 'Aspecto del widget',
+    appearanceSubtitle: 'Tema, tiempo y hora dorada',
+    showWeather: 'Mostrar el tiempo',
+    showGoldenHour: 'Mostrar la hora dorada',
+    instructions:
+      'Para añadir un widget, mantén pulsada la pantalla de inicio y elige Daywheel. Las horas siguen el formato del teléfono.',
+    change: '{{change}} desde ayer',
+    goldenHour: 'Dorada {{interval}}',
+    expired: 'Abre Daywheel para actualizar',
+  },
+}

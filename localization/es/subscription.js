@@ -1,0 +1,60 @@
+export default {
+  subscription: {
+    title: 'Acceso completo',
+    teaser: '5 días por delante, todos los lugares y temas',
+    active: 'Activo',
+    trialEnds: 'Prueba gratis hasta el {{date}}',
+    renews: 'Se renueva el {{date}}',
+    ends: 'Termina el {{date}}',
+    awaitingRenewal: 'Esperando a que la tienda confirme la renovación',
+    manage: 'Gestionar la suscripción',
+    restore: 'Restaurar compras',
+    restored: 'Acceso completo restaurado',
+    nothingToRestore: 'No hay ninguna suscripción activa en esta cuenta.',
+  },
+  paywall: {
+    title: 'Planifica con la luz',
+    benefits: {
+      futureDays: 'Gira hasta 5 días adelante',
+      dateDetail: 'Detalles de cualquier fecha',
+      places: 'Lugares ilimitados',
+      lightOutlook: 'La luz de la semana',
+      alignment: 'Alineaciones del sol',
+      goldenHourAlert: 'Avisos de hora dorada',
+      summary: 'Resumen diario de luz',
+      themes: 'Todos los temas',
+      widgetStyle: 'Un widget a tu estilo',
+    },
+    plan: 'Acceso completo anual',
+    perYear: '/ año',
+    periods: {
+      day_one: '{{count}} día',
+      day_other: '{{count}} días',
+      month_one: '{{count}} mes',
+      month_other: '{{count}} meses',
+      year_one: '{{count}} año',
+      year_other: '{{count}} años',
+    },
+    trial: {
+      summary: '{{trial}} gratis',
+      action: 'Empezar la prueba gratis',
+      terms:
+        '{{trial}} gratis y luego {{price}} al año. Se renueva hasta que canceles en la tienda. El sol y el tiempo de hoy siguen gratis.',
+    },
+    standard: {
+      summary: 'Un pago al año',
+      action: 'Suscribirse',
+      terms:
+        '{{price}} al año. Se renueva hasta que canceles en la tienda. El sol y el tiempo de hoy siguen gratis.',
+    },
+    loading: 'Cargando el precio…',
+    waiting: 'Esperando a la tienda…',
+    continueFree: 'Seguir con la versión gratis',
+    links: {
+      terms: 'Términos',
+      privacy: 'Privacidad',
+    },
+    successTitle: 'Acceso completo activado',
+    successMessage: 'Gracias por apoyar a Daywheel.',
+  },
+}

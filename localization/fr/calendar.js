@@ -1,0 +1,42 @@
+export default {
+  calendar: {
+    today: 'Revenir à aujourd’hui',
+    previousMonth: 'Mois précédent',
+    nextMonth: 'Mois suivant',
+    gains: 'gagne {{duration}} de jour',
+    loses: 'perd {{duration}} de jour',
+    unchanged: {
+      normal: 'durée du jour stable',
+      polarDay: 'soleil tout le mois',
+      polarNight: 'pas de soleil du mois',
+    },
+    nextDay: '{{offset}} après minuit',
+    previousDay: '{{offset}} la veille au soir',
+    yearTitle: 'Lumière en {{year}}',
+    yearSummary: 'En {{year}}, le jour dure de {{shortest}} à {{longest}}.',
+    upcoming: {
+      solstice: 'Solstice {{distance}}',
+      equinox: 'Équinoxe {{distance}}',
+    },
+    longestDay: 'Jour le plus long',
+    shortestDay: 'Jour le plus court',
+    earliestSunrise: 'Lever le plus tôt',
+    latestSunset: 'Coucher le plus tard',
+  },
+  seasons: {
+    marchEquinox: 'Équinoxe de mars',
+    juneSolstice: 'Solstice de juin',
+    septemberEquinox: 'Équinoxe de septembre',
+    decemberSolstice: 'Solstice de décembre',
+  },
+  detail: {
+    previousDay: 'Jour précédent',
+    nextDay: 'Jour suivant',
+    change: '{{change}} depuis {{weekday}}',
+    maxElevation: 'Hauteur max.',
+    solarEnergy: 'Énergie',
+    peakUv: 'UV max.',
+    estimateNote: 'Énergie et UV estimés par ciel clair',
+    timeline: 'Chronologie',
+  },
+}

@@ -1,0 +1,41 @@
+export default {
+  notifications: {
+    title: 'Notifications',
+    channel: 'Alertes du soleil',
+    kinds: {
+      sunrise: 'Lever du soleil',
+      sunset: 'Coucher du soleil',
+      goldenHour: 'Heure dorée',
+    },
+    switches: {
+      sunrise: 'Lever du soleil',
+      sunset: 'Coucher du soleil',
+      goldenHour: 'Alerte heure dorée',
+      summary: 'Résumé du jour',
+    },
+    descriptions: {
+      goldenHour: 'Chaque matin et chaque soir',
+      summary: 'Durée du jour et de la nuit',
+    },
+    offset: {
+      before: '{{minutes}}\u00a0min avant',
+      onTime: 'À l’heure même',
+      after: '{{minutes}}\u00a0min après',
+    },
+    summaryTime: 'Heure',
+    summaryTimeMessage: 'Il arrive à cette heure locale du lieu actif.',
+    next: 'Prochaine\u00a0: {{time}}',
+    noneDue: 'Aucune d’ici 7 jours',
+    needsPlace: 'Ajoutez un lieu pour être alerté',
+    blocked: 'Les notifications de Daywheel sont désactivées.',
+    inexact: 'Les alertes peuvent avoir une heure de retard sans l’accès aux alarmes et rappels.',
+    allowExact: 'Autoriser',
+    titleBefore: '{{event}} dans {{minutes}}\u00a0min',
+    titleAfter: '{{event}} il y a {{minutes}}\u00a0min',
+    titleAfter_goldenHour: 'L’heure dorée a commencé il y a {{minutes}}\u00a0min',
+    eventBody: '{{event}} à {{time}} · {{place}}',
+    intervalBody: 'De {{time}} à {{endTime}} · {{place}}',
+    summaryTitle: 'Lumière du jour · {{place}}',
+    summaryBody: 'Jour {{day}} ({{change}}), nuit {{night}}.',
+  },
+}

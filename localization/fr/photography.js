@@ -1,0 +1,61 @@
+export default {
+  outlook: {
+    title: 'Lumière à venir',
+    today: {
+      morning: 'Ce matin',
+      midday: 'Ce midi',
+      evening: 'Ce soir',
+    },
+    otherDay: {
+      morning: '{{day}} matin',
+      midday: '{{day}} midi',
+      evening: '{{day}} soir',
+    },
+    lockedTitle: 'Les 5 prochains jours',
+    lockedSubtitle: 'Choisissez le meilleur matin ou soir',
+    emptyTitle: 'Pas d’heure dorée d’ici 5 jours',
+    emptySubtitle: 'Le calendrier indique le retour du soleil rasant.',
+  },
+  moon: {
+    title: 'Lune',
+    illumination: 'Éclairée à {{percent}}\u00a0%',
+    moonrise: 'Lever de lune',
+    moonset: 'Coucher de lune',
+    nextFull: 'Pleine lune',
+    nextNew: 'Nouvelle lune',
+    phases: {
+      new: 'Nouvelle lune',
+      waxingCrescent: 'Premier croissant',
+      firstQuarter: 'Premier quartier',
+      waxingGibbous: 'Gibbeuse croissante',
+      full: 'Pleine lune',
+      waningGibbous: 'Gibbeuse décroissante',
+      lastQuarter: 'Dernier quartier',
+      waningCrescent: 'Dernier croissant',
+    },
+    darkSky: {
+      title: 'Heures de ciel noir',
+      noNight: 'Aucune\u00a0: la nuit n’est jamais totale',
+      moonUp: 'Aucune\u00a0: la lune brille toute la nuit',
+    },
+  },
+  alignment: {
+    title: 'Alignement du soleil',
+    teaser: 'Quand se couche-t-il dans l’axe de la rue\u00a0?',
+    event: 'Lever ou coucher',
+    bearing: 'Direction',
+    decrease: 'Diminuer la direction de 1°',
+    increase: 'Augmenter la direction de 1°',
+    results: 'Dans les 12 prochains mois',
+    closest: 'Au plus près',
+    impossible: {
+      sunrise: 'Le soleil ne s’y lève jamais',
+      sunset: 'Le soleil ne s’y couche jamais',
+    },
+    range: {
+      sunrise: 'Ici, il se lève entre {{from}} et {{to}}.',
+      sunset: 'Ici, il se couche entre {{from}} et {{to}}.',
+    },
+    note: 'Directions depuis le nord géographique, pour un horizon plat.',
+  },
+}

@@ -1,0 +1,31 @@
+export default {
+  places: {
+    currentLocation: 'Position actuelle',
+    useCurrentLocation: 'Utiliser ma position',
+    locating: 'Localisation en cours…',
+    locationRevoked: 'L’accès à la position est désactivé\u00a0: la dernière connue est utilisée.',
+    searchLabel: 'Ville ou coordonnées',
+    clearSearch: 'Effacer la recherche',
+    noMatch: 'Aucun lieu trouvé',
+    noMatchMessage:
+      'Vérifiez l’orthographe, essayez une ville voisine ou saisissez des coordonnées comme 59,91 10,75.',
+    invalidCoordinates: 'Vérifiez les coordonnées',
+    searchErrorMessage: 'Vos lieux enregistrés restent disponibles.',
+    saved: 'Enregistrés',
+    empty: 'Aucun lieu pour l’instant',
+    emptyMessage: 'Cherchez n’importe quelle ville du monde ou saisissez ses coordonnées.',
+    editHint: 'Balayez ou maintenez un lieu pour le modifier.',
+    rename: 'Renommer',
+    renameTitle: 'Renommer le lieu',
+    nameLabel: 'Nom du lieu',
+    delete: 'Supprimer',
+    deleted: 'Lieu supprimé\u00a0: {{name}}',
+    undo: 'Annuler',
+    limit: {
+      title: 'Un lieu enregistré est gratuit',
+      message: 'Remplacez {{current}} par {{next}}, ou gardez les deux avec l’accès complet.',
+      upgrade: 'Garder les deux',
+      replace: 'Remplacer {{current}}',
+    },
+  },
+}

@@ -1,0 +1,38 @@
+export default {
+  settings: {
+    theme: 'Thème',
+    display: 'Affichage',
+    goldenHourSubtitle: 'Sur le cadran et les chronologies',
+    units: 'Unités',
+    metric: 'Métrique',
+    imperial: 'Impérial',
+    about: 'À propos',
+    version: 'Daywheel {{version}}',
+  },
+  themes: {
+    Sky: 'Ciel',
+    Ink: 'Encre',
+    Paper: 'Papier',
+    Aurora: 'Aurore',
+    Ember: 'Braise',
+    Orchid: 'Orchidée',
+    Glacier: 'Glacier',
+    Dune: 'Dune',
+    Lagoon: 'Lagon',
+    Moss: 'Mousse',
+    Blossom: 'Pétale',
+    Darkroom: 'Labo',
+  },
+  widget: {
+    title: 'Widget',
+    appearance: 'Aspect du widget',
+    appearanceSubtitle: 'Thème, météo et heure dorée',
+    showWeather: 'Afficher la météo',
+    showGoldenHour: 'Afficher l’heure dorée',
+    instructions:
+      'Pour ajouter un widget, maintenez le doigt sur l’écran d’accueil et choisissez Daywheel. Les heures suivent le format du téléphone.',
+    change: '{{change}} depuis hier',
+    goldenHour: 'Dorée {{interval}}',
+    expired: 'Ouvrez Daywheel pour actualiser',
+  },
+}

@@ -1,0 +1,60 @@
+export default {
+  subscription: {
+    title: 'Accès complet',
+    teaser: '5 jours d’avance, tous les lieux, tous les thèmes',
+    active: 'Actif',
+    trialEnds: 'Essai gratuit jusqu’au {{date}}',
+    renews: 'Renouvellement le {{date}}',
+    ends: 'Prend fin le {{date}}',
+    awaitingRenewal: 'En attente de la confirmation du renouvellement',
+    manage: 'Gérer l’abonnement',
+    restore: 'Restaurer les achats',
+    restored: 'Accès complet restauré',
+    nothingToRestore: 'Aucun abonnement actif pour ce compte.',
+  },
+  paywall: {
+    title: 'Anticipez la lumière',
+    benefits: {
+      futureDays: 'Le cadran jusqu’à 5 jours',
+      dateDetail: 'Le détail de chaque date',
+      places: 'Des lieux illimités',
+      lightOutlook: 'La lumière de la semaine',
+      alignment: 'Les alignements du soleil',
+      goldenHourAlert: 'Les alertes heure dorée',
+      summary: 'Le résumé quotidien',
+      themes: 'Tous les thèmes',
+      widgetStyle: 'Un widget à votre goût',
+    },
+    plan: 'Accès complet, 1 an',
+    perYear: '/ an',
+    periods: {
+      day_one: '{{count}} jour',
+      day_other: '{{count}} jours',
+      month_one: '{{count}} mois',
+      month_other: '{{count}} mois',
+      year_one: '{{count}} an',
+      year_other: '{{count}} ans',
+    },
+    trial: {
+      summary: 'Essai gratuit de {{trial}}',
+      action: 'Commencer l’essai gratuit',
+      terms:
+        'Gratuit {{trial}}, puis {{price}} par an. Renouvelé sauf résiliation dans la boutique. Le soleil et la météo du jour restent gratuits.',
+    },
+    standard: {
+      summary: 'Facturé une fois par an',
+      action: 'S’abonner',
+      terms:
+        '{{price}} par an. Renouvelé sauf résiliation dans la boutique. Le soleil et la météo du jour restent gratuits.',
+    },
+    loading: 'Chargement du prix…',
+    waiting: 'En attente de la boutique…',
+    continueFree: 'Garder la version gratuite',
+    links: {
+      terms: 'Conditions',
+      privacy: 'Vie privée',
+    },
+    successTitle: 'Accès complet activé',
+    successMessage: 'Merci de soutenir Daywheel.',
+  },
+}

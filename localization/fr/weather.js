@@ -1,0 +1,37 @@
+export default {
+  weather: {
+    title: 'Météo',
+    loading: 'Chargement des prévisions…',
+    unavailable: 'Météo indisponible',
+    unavailableMessage:
+      'Les prévisions n’ont pas pu être chargées. Les heures du soleil n’en dépendent pas.',
+    updated: 'Actualisé à {{time}}',
+    updatedOnDay: 'Actualisé {{day}} à {{time}}',
+    credit: 'Données météo\u00a0: Open-Meteo.com',
+    partial: 'Les prévisions ne couvrent qu’une partie de ce jour\u00a0: {{interval}}',
+    temperature: 'Temp.',
+    precipitation: 'Précip.',
+    wind: 'Vent',
+    humidity: 'Humidité',
+    range: '{{low}} à {{high}}',
+    chance: 'Prob. {{percent}}\u00a0%',
+    cloud: 'Néb. {{percent}}\u00a0%',
+    rain: 'Pluie {{percent}}\u00a0%',
+    conditions: {
+      clear: 'Dégagé',
+      partlyCloudy: 'Éclaircies',
+      overcast: 'Couvert',
+      rainLikely: 'Pluie probable',
+    },
+    windClasses: {
+      calm: 'Calme',
+      light: 'Léger',
+      gentle: 'Faible',
+      moderate: 'Modéré',
+      fresh: 'Assez fort',
+      strong: 'Fort',
+      gale: 'Très fort',
+      storm: 'Tempête',
+    },
+  },
+}
