@@ -2,10 +2,10 @@ import { mixColors } from './color'
 
 /** Gradients from back to front. Each fades in over its range of solar elevation. */
 export const SKY_LAYERS = [
-  { top: 'skyNightTop', bottom: 'skyNightBottom', fadeRangeDeg: [-92, -91] },
-  { top: 'skyTwilightTop', bottom: 'skyTwilightBottom', fadeRangeDeg: [-18, -6] },
-  { top: 'skyHorizonTop', bottom: 'skyHorizonBottom', fadeRangeDeg: [-6, -1] },
-  { top: 'skyDayTop', bottom: 'skyDayBottom', fadeRangeDeg: [4, 10] },
+  { name: 'night', top: 'skyNightTop', bottom: 'skyNightBottom', fadeRangeDeg: [-92, -91] },
+  { name: 'twilight', top: 'skyTwilightTop', bottom: 'skyTwilightBottom', fadeRangeDeg: [-18, -6] },
+  { name: 'horizon', top: 'skyHorizonTop', bottom: 'skyHorizonBottom', fadeRangeDeg: [-6, -1] },
+  { name: 'day', top: 'skyDayTop', bottom: 'skyDayBottom', fadeRangeDeg: [4, 10] },
 ]
 
 /** The share of the sky's bottom color that remains where the first card starts. */

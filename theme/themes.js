@@ -24,6 +24,8 @@ function createTheme(name, palette, { premium = true, isLight = false, isDim = f
     border: addAlpha(text, isDim ? 0.2 : 0.09),
     control: addAlpha(text, isLight ? 0.07 : 0.1),
     track: addAlpha(text, 0.22),
+    chip: isLight ? addAlpha(WHITE, 0.75) : addAlpha(text, 0.16),
+    selected: addAlpha(palette.positive, 0.1),
     skyMuted: addAlpha(text, isDim ? 0.95 : 0.85),
     skyShade: isLight ? addAlpha(WHITE, 0.5) : addAlpha(BLACK, 0.24),
     scrim: addAlpha(BLACK, isLight ? 0.35 : 0.65),

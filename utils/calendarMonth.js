@@ -3,24 +3,34 @@ import { HOUR_MS } from '../astronomy/time'
 import { createRange } from './collections'
 import { getDaylightBand } from './daylightBands'
 import { formatDate } from './format/dates'
+import { formatDuration } from './format/durations'
 import { MISSING_VALUE } from './format/numbers'
-import { joinLabel } from './format/text'
+import { capitalizeText, joinDetails, joinLabel } from './format/text'
 import { formatCompactTime, formatDayOffset, formatEventTime } from './format/times'
-import { formatClockChange } from './format/zones'
+import { formatClockChange, formatZoneLabel } from './format/zones'
 import { addDays, listDates, parseDate } from './localDate'
 import { listSeasonDates } from './seasonDates'
 import { getSunDay } from './sunDay'
 
-/** The calendar pages through the previous, current and next year. */
-export const MONTH_COUNT = 36
-
-/** A month index counts from January of the year before `currentYear`. */
-export function getMonthIndex({ year, month }, currentYear) {
-  return (year - currentYear + 1) * 12 + month - 1
+/** A month index counts the months since January of year 0. */
+export function getMonthIndex(date) {
+  const { year, month } = parseDate(date)
+  return year * 12 + month - 1
 }
 
-export function getMonthAtIndex(monthIndex, currentYear) {
-  return { year: currentYear - 1 + Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1 }
+export function getMonthAtIndex(monthIndex) {
+  return { year: Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1 }
+}
+
+/** The calendar pages through the previous, current and next year. */
+export function getMonthRange(today) {
+  const { year } = parseDate(today)
+  return { firstIndex: (year - 1) * 12, lastIndex: (year + 2) * 12 - 1 }
+}
+
+export function isDateInCalendar(date, today) {
+  const { firstIndex, lastIndex } = getMonthRange(today)
+  return getMonthIndex(date) >= firstIndex && getMonthIndex(date) <= lastIndex
 }
 
 function listMonthDates({ year, month }) {
@@ -28,11 +38,11 @@ function listMonthDates({ year, month }) {
   return listDates(firstDay.toISODate(), firstDay.daysInMonth)
 }
 
-/** The day length on the month's last date minus that on the previous month's last date. */
-export function computeMonthChangeSec(place, yearMonth) {
-  const dates = listMonthDates(yearMonth)
-  const getLengthSec = (date) => getSunDay(place, date).dayLengthSec
-  return getLengthSec(dates.at(-1)) - getLengthSec(addDays(dates[0], -1))
+function formatMonthChange(changeSec, polarState, locale) {
+  const { t } = locale
+  if (Math.abs(changeSec) < 30) return t(`calendar.unchanged.${polarState}`)
+  const duration = formatDuration(Math.abs(changeSec), locale)
+  return t(changeSec > 0 ? 'calendar.gains' : 'calendar.loses', { duration })
 }
 
 function describeCellEvent(timeMs, day, locale) {
@@ -93,6 +103,43 @@ export function buildMonthWeeks(place, yearMonth, locale) {
   )
 }
 
+/** The legend of the marks that `weeks` contain, as { mark, text }[]. */
+export function listMonthNotes(weeks, locale) {
+  const { t } = locale
+  const cells = weeks.flat().filter(Boolean)
+  const dateNotes = cells.flatMap((cell) =>
+    ['seasonName', 'clockChange']
+      .filter((mark) => cell[mark])
+      .map((mark) => ({
+        mark,
+        text: joinDetails(formatDate(cell.date, 'dayMonth', locale), cell[mark]),
+      }))
+  )
+  const polarNotes = ['polarDay', 'polarNight']
+    .filter((mark) => cells.some(({ polarState }) => polarState === mark))
+    .map((mark) => ({ mark, text: t(`sun.${mark}`) }))
+  const dayOffsets = new Set(
+    cells.flatMap((cell) => [cell.sunrise.dayOffset, cell.sunset.dayOffset])
+  )
+  const offsetNotes = [...dayOffsets].filter(Boolean).map((offset) => ({
+    text: t(offset.startsWith('+') ? 'calendar.nextDay' : 'calendar.previousDay', { offset }),
+  }))
+  return [...dateNotes, ...polarNotes, ...offsetNotes]
+}
+
 export function listWeekdayHeadings({ firstWeekday, shortWeekdayNames }) {
   return createRange(7).map((index) => shortWeekdayNames[(firstWeekday - 1 + index) % 7])
+}
+
+/** The month's title, its gain or loss of daylight, and the zone label in the middle of it. */
+export function describeMonth(place, yearMonth, locale) {
+  const dates = listMonthDates(yearMonth)
+  const [before, middle, last] = [addDays(dates[0], -1), dates[14], dates.at(-1)].map((date) =>
+    getSunDay(place, date)
+  )
+  return {
+    name: capitalizeText(locale.monthNames[yearMonth.month - 1]),
+    change: formatMonthChange(last.dayLengthSec - before.dayLengthSec, last.polarState, locale),
+    zoneLabel: formatZoneLabel(place.timeZone, middle.solarNoon, locale),
+  }
 }

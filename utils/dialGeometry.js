@@ -9,6 +9,7 @@ export const DIAL_VIEW_BOX = `${-DIAL_SIZE / 2} ${-DIAL_SIZE / 2} ${DIAL_SIZE} $
 export const NUMERAL_RADIUS = 171
 
 export const RINGS = {
+  tick: { inner: 168, outer: 174 },
   phase: { inner: 128, outer: 154 },
   narrowPhase: { inner: 138, outer: 154 },
   temperature: { inner: 114, outer: 133 },
@@ -43,6 +44,16 @@ export function convertTouchToPolar({ x, y }, viewSize) {
   }
 }
 
+/** The clockwise speed of a touch around the center, in degrees per second. */
+export function computeAngularVelocity({ x, y, velocityX, velocityY }, viewSize) {
+  'worklet'
+  const offsetX = x - viewSize / 2
+  const offsetY = y - viewSize / 2
+  // The lower bound keeps a release near the center from giving an unbounded speed.
+  const radius = Math.max(Math.hypot(offsetX, offsetY), viewSize / 6)
+  return (offsetX * velocityY - offsetY * velocityX) / radius ** 2 / RAD_PER_DEG
+}
+
 export function formatDialPoint(angleDeg, radius) {
   const { x, y } = getDialPoint(angleDeg, radius)
   return `${x.toFixed(2)} ${y.toFixed(2)}`
@@ -62,6 +73,11 @@ export function buildArcPath({ startDeg, endDeg }, radius) {
 export function buildSectorPath(arc, { inner, outer }) {
   const innerArc = buildArcCommands(arc.endDeg, arc.startDeg, inner)
   return `${buildArcPath(arc, outer)}L${formatDialPoint(arc.endDeg, inner)}${innerArc}Z`
+}
+
+/** Runs an arc half a degree under the next one, which hides the antialiasing seam between them. */
+export function extendArc({ startDeg, endDeg }) {
+  return { startDeg, endDeg: Math.min(endDeg + 0.5, startDeg + 360) }
 }
 
 export function buildRadialLinePath(angleDeg, { inner, outer }) {

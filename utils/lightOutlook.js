@@ -1,4 +1,8 @@
 import { classifyConditions, listHoursWithin, listKnownValues } from './forecast'
+import { formatAdjacentDay, formatWeekday } from './format/dates'
+import { capitalizeText, joinDetails } from './format/text'
+import { formatInterval } from './format/times'
+import { formatPercentage } from './format/weather'
 import { clipIntervals } from './intervals'
 import { listGoldenHours } from './lightPhases'
 import { addDays } from './localDate'
@@ -40,4 +44,22 @@ export function buildLightOutlook(days, range, hours) {
       ...summarizeWeather(listHoursWithin(hours, visible)),
     }))
   )
+}
+
+/** The text of one entry. `conditions` and `figures` are empty without a forecast. */
+export function describeOutlookEntry(entry, today, locale) {
+  const { t } = locale
+  const { date, period, cloudCover, precipitationProbability } = entry
+  const day = formatAdjacentDay(date, today.date, locale) ?? formatWeekday(date, locale)
+  const titleKey = date === today.date ? 'outlook.today' : 'outlook.otherDay'
+  return {
+    title: capitalizeText(t(`${titleKey}.${period}`, { day })),
+    times: formatInterval(entry, { date, timeZone: today.timeZone }, locale),
+    conditions: entry.conditions ? t(`weather.conditions.${entry.conditions}`) : '',
+    figures: joinDetails(
+      cloudCover !== null && formatPercentage('weather.cloud', cloudCover, locale),
+      precipitationProbability !== null &&
+        formatPercentage('weather.rain', precipitationProbability, locale)
+    ),
+  }
 }

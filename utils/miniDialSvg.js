@@ -1,8 +1,6 @@
-import { buildSectorPath, getDialPoint, getMiddleRadius } from './dialGeometry'
+import { buildSectorPath, extendArc, getDialPoint, getMiddleRadius } from './dialGeometry'
 
 const OUTER_RADIUS = 41
-// Each arc runs under the next one, which hides the antialiasing seam between them.
-const ARC_OVERLAP_DEG = 0.5
 
 const VARIANTS = {
   widget: { ring: { inner: 33.5, outer: OUTER_RADIUS }, sunRadius: 4.8 },
@@ -30,10 +28,9 @@ function buildSunMarkup({ id, colors, isSunUp, radius }) {
  */
 export function buildMiniDialSvg({ id, arcs, sunAngleDeg, isSunUp, colors, variant }) {
   const { ring, sunRadius } = VARIANTS[variant]
-  const sectors = arcs.map(({ phase, startDeg, endDeg }) => {
-    const arc = { startDeg, endDeg: Math.min(endDeg + ARC_OVERLAP_DEG, startDeg + 360) }
-    return `<path d="${buildSectorPath(arc, ring)}" fill="${colors[phase]}"/>`
-  })
+  const sectors = arcs.map(
+    (arc) => `<path d="${buildSectorPath(extendArc(arc), ring)}" fill="${colors[arc.phase]}"/>`
+  )
   const { x, y } = getDialPoint(sunAngleDeg, getMiddleRadius(ring))
   return (
     '<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">' +

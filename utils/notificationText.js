@@ -1,6 +1,8 @@
 import { DAY_MS } from '../astronomy/time'
+import { formatDayAndTime } from './format/dates'
 import { formatDayLength, formatDayLengthChange } from './format/durations'
 import { formatTime } from './format/times'
+import { planNotifications } from './notificationPlan'
 import { getPlaceName } from './placeRules'
 import { getDayLengthChangeSec, getSunDay } from './sunDay'
 
@@ -42,4 +44,14 @@ function describeAlert({ kind, eventMs, eventEndMs, offsetMinutes }, place, loca
 export function describeNotification(notification, place, locale) {
   const describe = notification.kind === 'summary' ? describeSummary : describeAlert
   return describe(notification, place, locale)
+}
+
+/** "Next: today at 20:04", or the reason why an enabled preference has no alert due. */
+export function formatNextAlert(preference, place, nowMs, locale) {
+  if (!place) return locale.t('notifications.needsPlace')
+  const [next] = planNotifications({ place, preferences: [preference], nowMs })
+  if (!next) return locale.t('notifications.noneDue')
+  return locale.t('notifications.next', {
+    time: formatDayAndTime(next.triggerMs, nowMs, place.timeZone, locale),
+  })
 }

@@ -4,6 +4,7 @@ export const MAX_NAME_LENGTH = 60
 export const MAX_QUERY_LENGTH = 100
 export const CURRENT_LOCATION_NAME = 'Current location'
 
+const SHORT_NAME_LENGTH = 20
 const DUPLICATE_RADIUS_KM = 0.1
 const LOCATION_REFRESH_DISTANCE_KM = 5
 
@@ -25,6 +26,16 @@ export function validatePlaceName(text) {
 export function getPlaceName(place, t) {
   const hasDefaultName = place.isCurrentLocation && place.name === CURRENT_LOCATION_NAME
   return hasDefaultName ? t('places.currentLocation') : place.name
+}
+
+/** The name, shortened with an ellipsis for a line that it shares with other text. */
+export function getShortPlaceName(place, t) {
+  const letters = [...getPlaceName(place, t)]
+  if (letters.length <= SHORT_NAME_LENGTH) return letters.join('')
+  return `${letters
+    .slice(0, SHORT_NAME_LENGTH - 1)
+    .join('')
+    .trimEnd()}…`
 }
 
 export function formatSubtitle({ name, region, country }) {

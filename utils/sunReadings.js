@@ -3,7 +3,7 @@ import { estimateSolarPower, estimateUvIndex } from '../astronomy/irradiance'
 import { findIntervals } from '../astronomy/search'
 import { computeSunPosition } from '../astronomy/sunPosition'
 import { MINUTE_MS } from '../astronomy/time'
-import { getWeatherHour } from './forecast'
+import { getWeatherHour, listHoursWithin } from './forecast'
 
 const UV_PROTECTION_INDEX = 3
 const UV_SEARCH_STEP_MS = 15 * MINUTE_MS
@@ -33,6 +33,16 @@ export function computeSunReadings(place, timeMs, hours) {
     uvIndex: uvIndex === null ? estimateUvIndex(elevationDeg) : Math.round(uvIndex),
     isUvForecast: uvIndex !== null,
   }
+}
+
+/** The highest solar power of `day`. Within a forecast hour, it peaks closest to solar noon. */
+export function findPeakPower(day, hours) {
+  const { solarNoon } = day.sunDay
+  const hourPeaksMs = listHoursWithin(hours, day).map(({ startMs, endMs }) =>
+    Math.min(endMs - MINUTE_MS, Math.max(startMs, solarNoon))
+  )
+  const getPower = (timeMs) => computeSunReadings(day.place, timeMs, hours).solarPower
+  return Math.max(...[solarNoon, ...hourPeaksMs].map(getPower))
 }
 
 /** From the first to the last instant of `day` with a UV index of 3 or more; null if none. */

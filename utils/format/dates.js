@@ -1,9 +1,11 @@
 import { countDaysBetween, getLocalDate, parseDate, roundToMinute } from '../localDate'
+import { capitalizeText } from './text'
 import { formatTime } from './times'
 
+const MAX_TITLE_LENGTH = 17
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' }
 
-/** `style` is a key of `date.styles`: "long", "short", "dayMonth", "dayLongMonth" or "withYear". */
+/** `style` is a key of `date.styles`: "long", "short", "dayMonth", "shortWithYear" or "withYear". */
 export function formatDate(date, style, locale) {
   const { year, month, day, weekday } = parseDate(date)
   return locale.t(`date.styles.${style}`, {
@@ -14,6 +16,14 @@ export function formatDate(date, style, locale) {
     weekday: locale.weekdayNames[weekday - 1],
     shortWeekday: locale.shortWeekdayNames[weekday - 1],
   })
+}
+
+/** A date as a one-line heading: in full where that fits, and with the year in another year. */
+export function formatDateTitle(date, today, locale) {
+  const isThisYear = parseDate(date).year === parseDate(today).year
+  const fitsInFull = formatDate(date, 'long', locale).length <= MAX_TITLE_LENGTH
+  const thisYearStyle = fitsInFull ? 'long' : 'short'
+  return capitalizeText(formatDate(date, isThisYear ? thisYearStyle : 'shortWithYear', locale))
 }
 
 export function formatWeekday(date, locale) {

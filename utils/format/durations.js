@@ -1,9 +1,10 @@
-import { formatSign } from './numbers'
+import { formatSign, padTwoDigits } from './numbers'
 
 const MINUTES_PER_DAY = 1440
 
 function splitMinutes(minuteCount) {
-  return { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 }
+  const minutes = minuteCount % 60
+  return { hours: Math.floor(minuteCount / 60), minutes, paddedMinutes: padTwoDigits(minutes) }
 }
 
 /** The length of a day or night: "14h 0m", and "24h" or "0h" at the extremes. */

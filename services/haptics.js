@@ -1,0 +1,9 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics'
+
+export function createHaptics(logger) {
+  const playImpact = (style) => impactAsync(style).catch(logger.warn)
+  return {
+    playTick: () => playImpact(ImpactFeedbackStyle.Light),
+    playLimit: () => playImpact(ImpactFeedbackStyle.Heavy),
+  }
+}
