@@ -10,6 +10,6 @@ export default {
   theme: {
     // Replacing Tailwind's palette leaves no class for a color outside the theme.
     colors: Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
-    extend: { borderRadius: { card: `${CARD_RADIUS}px` } },
+    extend: { colors: { transparent: 'transparent' }, borderRadius: { card: `${CARD_RADIUS}px` } },
   },
 }

@@ -1,0 +1,54 @@
+import { View } from 'react-native'
+import { formatQuantity } from '../utils/format/numbers'
+import { joinLabel } from '../utils/format/text'
+import { CARD_CLASS } from './InfoCard'
+import { Quantity } from './Quantity'
+import { Text } from './Text'
+import { useScreenMetrics } from './useScreenMetrics'
+
+const NARROW_LABEL = { letterSpacing: 0.3 }
+const NARROW_VALUE = { fontSize: 20 }
+
+/** `stats` is { label, labelColor, value, unit, detail, detailColor }[]. Large text stacks them. */
+export function StatStrip({ stats, children }) {
+  const { isNarrow, isLargeText } = useScreenMetrics()
+  const layoutClass = isLargeText ? 'py-2' : 'flex-1'
+  const separatorClass = isLargeText ? 'border-t border-border' : 'border-l border-border'
+  return (
+    <View className={CARD_CLASS}>
+      <View className={isLargeText ? 'px-4' : 'flex-row py-[13px]'}>
+        {stats.map((stat, index) => (
+          <View
+            key={stat.label}
+            accessible
+            aria-label={joinLabel(stat.label, formatQuantity(stat), stat.detail)}
+            className={`items-center px-0.5 ${layoutClass} ${index > 0 ? separatorClass : ''}`}
+          >
+            <Text
+              variant='label'
+              color={stat.labelColor}
+              className='text-center'
+              style={isNarrow && NARROW_LABEL}
+            >
+              {stat.label}
+            </Text>
+            <Quantity
+              value={stat.value}
+              unit={stat.unit}
+              className='text-center'
+              style={isNarrow && NARROW_VALUE}
+            />
+            <Text
+              variant={isNarrow ? 'caption' : 'secondary'}
+              color={stat.detailColor}
+              className='text-center'
+            >
+              {stat.detail}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {children}
+    </View>
+  )
+}

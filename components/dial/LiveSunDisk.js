@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { HORIZON_ELEVATION_DEG } from '../../astronomy/sunEvents'
+import { useSpin } from '../../contexts/SpinContext'
+import { SunDisk } from './SunDisk'
+
+function SunState({ isUp, ...props }) {
+  const { elevation } = useSpin()
+  const visibilityStyle = useAnimatedStyle(() => {
+    const isSunUp = elevation.value > HORIZON_ELEVATION_DEG
+    return { opacity: isSunUp === isUp ? 1 : 0 }
+  })
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, visibilityStyle]}>
+      <SunDisk isUp={isUp} {...props} />
+    </Animated.View>
+  )
+}
+
+/** A SunDisk that follows the selected time across the horizon without a render. */
+export function LiveSunDisk(props) {
+  return (
+    <>
+      <SunState isUp={false} {...props} />
+      <SunState isUp {...props} />
+    </>
+  )
+}

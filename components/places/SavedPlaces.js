@@ -1,0 +1,62 @@
+import { FlatList, View } from 'react-native'
+import { useAccess } from '../../contexts/EntitlementContext'
+import { useLocale } from '../../contexts/LocaleContext'
+import { usePlaces } from '../../contexts/PlacesContext'
+import { findFreePlace, isPlaceLocked } from '../../utils/access'
+import { EmptyState } from '../EmptyState'
+import { GroupTitle } from '../ListGroup'
+import { Text } from '../Text'
+import { CurrentLocationItem } from './CurrentLocationItem'
+import { PlaceRow } from './PlaceRow'
+
+export function SavedPlaces({ onAction, onLocated }) {
+  const { t } = useLocale()
+  const access = useAccess()
+  const { places, activePlace } = usePlaces()
+  const freePlace = findFreePlace(places, activePlace?.id)
+  const hasPlaces = places.length > 0
+
+  const renderPlace = ({ item: place }) => (
+    <View className='mb-2.5'>
+      <PlaceRow
+        place={place}
+        isActive={place.id === activePlace.id}
+        isLocked={isPlaceLocked(place, freePlace, access)}
+        onAction={onAction}
+      />
+    </View>
+  )
+  return (
+    <FlatList
+      data={places}
+      renderItem={renderPlace}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode='on-drag'
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+      ListHeaderComponent={
+        <View className='gap-2.5'>
+          <CurrentLocationItem onLocated={onLocated} />
+          {hasPlaces && <GroupTitle>{t('places.saved')}</GroupTitle>}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon='earth'
+          iconColor='precipitation'
+          title={t('places.empty')}
+          message={t('places.emptyMessage')}
+        />
+      }
+      ListFooterComponent={
+        hasPlaces ? (
+          <Text variant='secondary' className='text-center'>
+            {t('places.editHint')}
+          </Text>
+        ) : null
+      }
+    />
+  )
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useAccess } from '../../contexts/EntitlementContext'
+import { useLocale } from '../../contexts/LocaleContext'
+import { usePaywall } from '../../contexts/PaywallContext'
+import { usePlaces } from '../../contexts/PlacesContext'
+import { useServices } from '../../contexts/ServicesContext'
+import { useAttempt, useSetToast } from '../../contexts/ToastContext'
+import { canAddPlace, findFreePlace, isPlaceLocked } from '../../utils/access'
+import {
+  convertResultToPlace,
+  getShortPlaceName,
+  isDuplicatePlace,
+  normalizePlaceName,
+} from '../../utils/placeRules'
+import { useSingleFlight } from '../useSingleFlight'
+
+/**
+ * What the user can do on the Places screen. `onActivated` follows a change of the active place.
+ * `sheet` is the open sheet, as { type, place }: "menu", "rename" or "limit".
+ */
+export function usePlaceActions(onActivated) {
+  const { storage } = useServices()
+  const { t } = useLocale()
+  const { places, activePlace } = usePlaces()
+  const access = useAccess()
+  const { openPaywall } = usePaywall()
+  const attempt = useAttempt()
+  const setToast = useSetToast()
+  const [, runOnce] = useSingleFlight()
+  const [sheet, setSheet] = useState(null)
+  const freePlace = findFreePlace(places, activePlace?.id)
+  const closeSheet = () => setSheet(null)
+
+  const savePlace = (fields, replacedPlaceId) =>
+    runOnce(async () => {
+      closeSheet()
+      if (await attempt(storage.addPlace(fields, replacedPlaceId))) onActivated()
+    })
+
+  function addResult(result) {
+    const fields = convertResultToPlace(result)
+    Keyboard.dismiss()
+    // Storage refuses a duplicate, and that message takes precedence over the limit.
+    if (canAddPlace(places, access) || isDuplicatePlace(places, fields)) savePlace(fields)
+    else setSheet({ type: 'limit', place: fields })
+  }
+
+  function selectPlace(place) {
+    async function activatePlace() {
+      if (await attempt(storage.activatePlace(place.id))) onActivated()
+    }
+    if (isPlaceLocked(place, freePlace, access)) openPaywall('places', activatePlace)
+    else activatePlace()
+  }
+
+  async function deletePlace(place) {
+    if (!(await attempt(storage.deletePlace(place.id)))) return
+    const undoDeletion = () => attempt(storage.restorePlace(place, place.id === activePlace.id))
+    setToast({
+      message: t('places.deleted', { name: getShortPlaceName(place, t) }),
+      action: { label: t('places.undo'), onPress: undoDeletion },
+    })
+  }
+
+  return {
+    sheet,
+    freePlace,
+    closeSheet,
+    addResult,
+    replaceFreePlace: (fields) => savePlace(fields, freePlace.id),
+
+    handleAction(name, place) {
+      closeSheet()
+      Keyboard.dismiss()
+      if (name === 'select') selectPlace(place)
+      else if (name === 'delete') runOnce(() => deletePlace(place))
+      else setSheet({ type: name, place })
+    },
+
+    async renamePlace(place, text) {
+      const changes = { name: normalizePlaceName(text) }
+      if (await attempt(storage.updatePlace(place.id, changes))) closeSheet()
+    },
+
+    upgradeForPlace(fields) {
+      closeSheet()
+      openPaywall('places', () => savePlace(fields))
+    },
+  }
+}

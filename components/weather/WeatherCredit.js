@@ -1,0 +1,35 @@
+import { View } from 'react-native'
+import { useNowMs } from '../../contexts/ClockContext'
+import { useLocale } from '../../contexts/LocaleContext'
+import { useLinks } from '../../contexts/useLinks'
+import { useWeather } from '../../contexts/WeatherContext'
+import { formatUpdateTime } from '../../utils/weatherStats'
+import { Icon } from '../Icon'
+import { Text } from '../Text'
+import { TextButton } from '../TextButton'
+
+export const OPEN_METEO_URL = 'https://open-meteo.com/'
+
+/** The forecast's age, and the link that its licence requires beside weather data. */
+export function WeatherCredit({ timeZone }) {
+  const locale = useLocale()
+  const { openUrl } = useLinks()
+  const { status, fetchedAt } = useWeather()
+  const isStale = status === 'stale'
+  return (
+    <View className='flex-row items-center justify-between gap-x-3 px-4'>
+      <View className='shrink flex-row items-center gap-1.5'>
+        {isStale && <Icon name='cloud-offline' size={14} color='sunrise' />}
+        <Text variant='caption' color={isStale ? 'sunrise' : 'muted'} className='shrink'>
+          {formatUpdateTime(fetchedAt, useNowMs(), timeZone, locale)}
+        </Text>
+      </View>
+      <TextButton
+        role='link'
+        variant='caption'
+        label={locale.t('weather.credit')}
+        onPress={() => openUrl(OPEN_METEO_URL)}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,6 @@
+export const CONDITIONS_COLORS = {
+  clear: 'sunrise',
+  partlyCloudy: 'temperature',
+  overcast: 'muted',
+  rainLikely: 'precipitation',
+}

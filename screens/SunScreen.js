@@ -1,0 +1,39 @@
+import { useRef } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+import { SunDial } from '../components/dial/SunDial'
+import { NoPlaceState } from '../components/NoPlaceState'
+import { PlaceNotices } from '../components/places/PlaceNotices'
+import { LiveSkyLayout } from '../components/sky/LiveSkyLayout'
+import { DayChips } from '../components/sun/DayChips'
+import { SunCards } from '../components/sun/SunCards'
+import { SunHeader } from '../components/sun/SunHeader'
+import { usePlaces } from '../contexts/PlacesContext'
+import { SelectionProvider } from '../contexts/SelectionContext'
+import { SpinProvider } from '../contexts/SpinContext'
+
+export function SunScreen() {
+  const { activePlace } = usePlaces()
+  const scrollRef = useRef(null)
+  const isMotionReduced = useReducedMotion()
+  if (!activePlace) return <NoPlaceState />
+
+  const scrollToDial = () => scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced })
+  const header = (
+    <>
+      <SunHeader />
+      <PlaceNotices />
+      <SunDial />
+      <DayChips />
+    </>
+  )
+  // The key resets a spun selection when the place changes.
+  return (
+    <SpinProvider key={activePlace.id} place={activePlace}>
+      <SelectionProvider>
+        <LiveSkyLayout header={header} scrollRef={scrollRef}>
+          <SunCards place={activePlace} onDialMove={scrollToDial} />
+        </LiveSkyLayout>
+      </SelectionProvider>
+    </SpinProvider>
+  )
+}
