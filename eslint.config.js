@@ -26,7 +26,7 @@ const IMPORT_ZONES = [
 ]
 
 module.exports = [
-  { ignores: ['android/', 'ios/', 'build/', 'coverage/', '**/.expo/'] },
+  { ignores: ['android/', 'ios/', 'build/', 'dev/dist/', 'coverage/', '**/.expo/'] },
   js.configs.recommended,
   react.configs.flat.recommended,
   react.configs.flat['jsx-runtime'],
