@@ -38,6 +38,7 @@ export const getMoonDay = memoizeByPlaceAndDate(64, (place, date) => {
   return {
     moonrise: upIntervals.find(({ startMs }) => startMs > day.startMs)?.startMs ?? null,
     moonset: upIntervals.find(({ endMs }) => endMs < day.endMs)?.endMs ?? null,
+    isEverUp: upIntervals.length > 0,
     ...computeMoonPhase(getMidpointMs(day)),
     phaseName: getPhaseName(day),
     nextFullMoonDate: findNextDate(FULL_MOON_DEG),

@@ -1,7 +1,15 @@
 import { formatDate } from './format/dates'
-import { joinLabel } from './format/text'
+import { joinDetails, joinLabel } from './format/text'
 import { formatEventTime, formatInterval } from './format/times'
 import { findDarkSky } from './moonDay'
+
+/** The illumination, and whether the moon stays up or down when it neither rises nor sets. */
+export function formatMoonSummary({ illumination, moonrise, moonset, isEverUp }, { t }) {
+  return joinDetails(
+    t('moon.illumination', { percent: Math.round(illumination * 100) }),
+    moonrise === null && moonset === null && t(isEverUp ? 'moon.upAllDay' : 'moon.downAllDay')
+  )
+}
 
 /** The moon's times and next phases on `day`, as { label, value }[]. */
 export function listMoonFacts(day, locale) {

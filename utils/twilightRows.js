@@ -15,6 +15,7 @@ export function buildTwilightRows(day, goldenHourEnabled, locale) {
     const spokenTexts = intervals.length > 0 ? Object.values(texts) : [locale.t('common.none')]
     return {
       phase,
+      isAbsent: intervals.length === 0,
       name: locale.t(`sun.twilight.${phase}`),
       cells: texts.midday
         ? [texts.midday]

@@ -33,11 +33,15 @@ function formatExtremeDates(sunDays, extreme, locale) {
   return first === last ? format(first) : `${format(first)} – ${format(last)}`
 }
 
+/** Near the equator, several dates have the same length in whole seconds. */
+function getDayLengthMs({ sunrise, sunset, dayLengthSec }) {
+  return sunrise === null || sunset === null ? dayLengthSec * 1000 : sunset - sunrise
+}
+
 function describeExtremes(sunDays, timeZone, locale) {
   const describeLength = (name, polarState, findExtreme) => {
     const sunDay =
-      sunDays.find((day) => day.polarState === polarState) ??
-      findExtreme(sunDays, (day) => day.dayLengthSec)
+      sunDays.find((day) => day.polarState === polarState) ?? findExtreme(sunDays, getDayLengthMs)
     const value = formatDayLength(sunDay.dayLengthSec, locale)
     return { name, date: sunDay.date, value, dates: formatExtremeDates(sunDays, sunDay, locale) }
   }

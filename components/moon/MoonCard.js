@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { joinLabel } from '../../utils/format/text'
-import { listMoonFacts } from '../../utils/moonText'
+import { formatMoonSummary, listMoonFacts } from '../../utils/moonText'
 import { InfoCard } from '../InfoCard'
 import { Text } from '../Text'
 import { MoonDisk } from './MoonDisk'
@@ -16,9 +16,7 @@ export function MoonCard({ day, children }) {
         <MoonDisk moonDay={moonDay} latitude={day.place.latitude} />
         <View className='flex-1'>
           <Text variant='subheading'>{t(`moon.phases.${moonDay.phaseName}`)}</Text>
-          <Text variant='secondary'>
-            {t('moon.illumination', { percent: Math.round(moonDay.illumination * 100) })}
-          </Text>
+          <Text variant='secondary'>{formatMoonSummary(moonDay, locale)}</Text>
         </View>
       </View>
       <View className='flex-row flex-wrap gap-y-2.5 border-t border-border pt-3'>

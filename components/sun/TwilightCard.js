@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { useSettings } from '../../contexts/SettingsContext'
 import { buildTwilightRows } from '../../utils/twilightRows'
-import { CARD_CLASS } from '../InfoCard'
+import { CARD_CLASS, InfoCard } from '../InfoCard'
 import { PhaseDot } from '../PhaseDot'
 import { Text } from '../Text'
 import { useScreenMetrics } from '../useScreenMetrics'
@@ -21,6 +21,13 @@ export function TwilightCard({ day }) {
   const cellClass = isStacked ? 'flex-1' : 'flex-1 text-right'
   const nameStyle = isStacked ? null : { width: NAME_WIDTH }
 
+  if (rows.every(({ isAbsent }) => isAbsent)) {
+    return (
+      <InfoCard title={t('sun.twilight.title')}>
+        <Text>{t('sun.twilight.none')}</Text>
+      </InfoCard>
+    )
+  }
   return (
     <View className={`${CARD_CLASS} px-4`}>
       <View className={`${rowClass} py-3`}>

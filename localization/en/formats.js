@@ -53,6 +53,7 @@ export default {
     at: 'at {{time}}',
     from: 'from {{time}}',
     until: 'until {{time}}',
+    range: '{{start}} to {{end}}',
     allDay: 'All day',
     earlier: 'earlier',
     later: 'later',

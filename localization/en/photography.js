@@ -19,6 +19,8 @@ export default {
   moon: {
     title: 'Moon',
     illumination: '{{percent}}% illuminated',
+    upAllDay: 'Up all day',
+    downAllDay: 'Down all day',
     moonrise: 'Moonrise',
     moonset: 'Moonset',
     nextFull: 'Next full moon',

@@ -81,6 +81,7 @@ export default {
     },
     twilight: {
       title: 'Twilight',
+      none: 'No twilight on this day',
       golden: 'Golden hour',
       blue: 'Blue hour',
       civil: 'Civil',

@@ -44,6 +44,7 @@ export default {
     at: '{{time}}',
     from: 'desde {{time}}',
     until: 'hasta {{time}}',
+    range: '{{start}} a {{end}}',
     allDay: 'Todo el día',
     earlier: 'antes',
     later: 'después',

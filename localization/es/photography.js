@@ -19,6 +19,8 @@ export default {
   moon: {
     title: 'Luna',
     illumination: 'Iluminada al {{percent}}\u00a0%',
+    upAllDay: 'No se pone',
+    downAllDay: 'No sale',
     moonrise: 'Salida de la luna',
     moonset: 'Puesta de la luna',
     nextFull: 'Próxima luna llena',

@@ -81,6 +81,7 @@ export default {
     },
     twilight: {
       title: 'Crepúsculo',
+      none: 'Sin crepúsculo este día',
       golden: 'Hora dorada',
       blue: 'Hora azul',
       civil: 'Civil',

@@ -44,6 +44,7 @@ export default {
     at: 'à {{time}}',
     from: 'dès {{time}}',
     until: 'jusqu’à {{time}}',
+    range: '{{start}} à {{end}}',
     allDay: 'Toute la journée',
     earlier: 'plus tôt',
     later: 'plus tard',

@@ -19,6 +19,8 @@ export default {
   moon: {
     title: 'Lune',
     illumination: 'Éclairée à {{percent}}\u00a0%',
+    upAllDay: 'Ne se couche pas',
+    downAllDay: 'Ne se lève pas',
     moonrise: 'Lever de lune',
     moonset: 'Coucher de lune',
     nextFull: 'Pleine lune',

@@ -81,6 +81,7 @@ export default {
     },
     twilight: {
       title: 'Crépuscule',
+      none: 'Pas de crépuscule ce jour-là',
       golden: 'Heure dorée',
       blue: 'Heure bleue',
       civil: 'Civil',

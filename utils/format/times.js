@@ -43,6 +43,10 @@ export function formatInterval({ startMs, endMs }, day, locale) {
   if (endMs === Infinity) return t('time.from', { time: formatEventTime(startMs, day, locale) })
   const start = describeEventTime(startMs, day, locale)
   const end = describeEventTime(endMs, day, locale)
+  // Beside "−1", a dash would read as a subtraction.
+  if (formatDayOffset(startMs, day) || formatDayOffset(endMs, day)) {
+    return t('time.range', { start: formatQuantity(start), end: formatQuantity(end) })
+  }
   return `${start.unit === end.unit ? start.value : formatQuantity(start)}–${formatQuantity(end)}`
 }
 

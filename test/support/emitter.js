@@ -1,0 +1,10 @@
+export function createEmitter() {
+  const listeners = new Set()
+  return {
+    emit: () => [...listeners].forEach((listener) => listener()),
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+}
