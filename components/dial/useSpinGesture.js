@@ -15,7 +15,6 @@ const FULL_GAIN_RADIUS = 48
 const LIMIT_OVERSHOOT_DEG = 5
 const MIN_FLING_DEG_PER_SEC = 90
 const MAX_FLING_DEG_PER_SEC = 1800
-const FLING_DECELERATION = 0.996
 
 /** `onLimit(direction, isCoasting)` is called once a gesture; `onTap(angleDeg)` for a ring tap. */
 export function useSpinGesture({ size, onLimit, onTap }) {
@@ -61,7 +60,6 @@ export function useSpinGesture({ size, onLimit, onTap }) {
         if (!isFling || (hasReachedLimit.value && overshoot.value !== 0)) return
         const config = {
           velocity: clamp(velocity, -MAX_FLING_DEG_PER_SEC, MAX_FLING_DEG_PER_SEC),
-          deceleration: FLING_DECELERATION,
           clamp: [minAngleDeg, maxAngleDeg],
         }
         spunAngle.value = withDecay(config, (isFinished) => {
