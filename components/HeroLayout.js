@@ -5,7 +5,7 @@ import { StaticSky } from './sky/StaticSky'
 import { useScreenMetrics } from './useScreenMetrics'
 
 /** A full screen on the sky layer `sky`. `footer` stays in view, unless large text needs the room. */
-export function HeroLayout({ sky, footer, corner, children }) {
+export function HeroLayout({ sky, footer, corner, isCentered = true, children }) {
   const insets = useSafeAreaInsets()
   const { isLargeText } = useScreenMetrics()
   const footerView = footer && (
@@ -16,7 +16,7 @@ export function HeroLayout({ sky, footer, corner, children }) {
   return (
     <ScreenFrame backdrop={<StaticSky name={sky} />}>
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        <View className='grow justify-center px-6 py-2'>{children}</View>
+        <View className={`grow px-6 py-2 ${isCentered ? 'justify-center' : ''}`}>{children}</View>
         {isLargeText && footerView}
       </ScrollView>
       {!isLargeText && footerView}

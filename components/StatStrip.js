@@ -6,8 +6,12 @@ import { Quantity } from './Quantity'
 import { Text } from './Text'
 import { useScreenMetrics } from './useScreenMetrics'
 
-const NARROW_LABEL = { letterSpacing: 0.3 }
-const NARROW_VALUE = { fontSize: 20 }
+const NARROW_LABEL = { fontSize: 10, letterSpacing: 0.3 }
+
+/** A time with both a day period and a day offset needs a smaller size to stay on one line. */
+function getValueSize({ value, unit = '' }, isNarrow) {
+  return (isNarrow ? 20 : 24) - (value.length + unit.length > 8 ? 3 : 0)
+}
 
 /** `stats` is { label, labelColor, value, unit, detail, detailColor }[]. Large text stacks them. */
 export function StatStrip({ stats, children }) {
@@ -36,7 +40,7 @@ export function StatStrip({ stats, children }) {
               value={stat.value}
               unit={stat.unit}
               className='text-center'
-              style={isNarrow && NARROW_VALUE}
+              style={{ fontSize: getValueSize(stat, isNarrow) }}
             />
             <Text
               variant={isNarrow ? 'caption' : 'secondary'}

@@ -6,7 +6,7 @@ export function TextButton({ label, variant = 'control', color, role = 'button',
     <Pressable
       role={role}
       aria-label={label}
-      className='min-h-11 min-w-11 shrink items-center justify-center active:opacity-50'
+      className='min-h-11 min-w-11 shrink items-center justify-center py-[13px] active:opacity-50'
       {...props}
     >
       <Text variant={variant} color={color} className={role === 'link' ? 'underline' : ''}>

@@ -7,5 +7,4 @@ module.exports = {
   android: { package: config.android.package },
   locales: {},
   plugins: [],
-  web: { favicon: '../assets/icon.png' },
 }

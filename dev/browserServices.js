@@ -1,12 +1,14 @@
 import './preview.css'
 import { createServices } from '../services/createServices'
 import { createReplacements } from './replacements'
+import { cancelClicksAfterDrags } from './dragClicks'
 import { createBrowserDevice } from './standIns/browserDevice'
 
 const DEFAULT_OVERRIDES = { weather: 'sample', billing: 'free', notifications: 'granted' }
 
 /** SQLite, search and geolocation stay real. Overrides come from the URL's query. */
 export function createDevServices() {
+  cancelClicksAfterDrags()
   const query = Object.fromEntries(new URLSearchParams(window.location.search))
   const overrides = { ...DEFAULT_OVERRIDES, ...query }
   const createPlatformServices = () => ({

@@ -14,7 +14,7 @@ import { usePlaces } from '../contexts/PlacesContext'
 import { useSettings } from '../contexts/SettingsContext'
 import { useWeather } from '../contexts/WeatherContext'
 import { formatDateTitle, formatDayDistance } from '../utils/format/dates'
-import { joinDetails } from '../utils/format/text'
+import { joinDetails, preventLineBreaks } from '../utils/format/text'
 import { formatClockChange } from '../utils/format/zones'
 import { buildPlaceDay } from '../utils/placeDay'
 import { getShortPlaceName } from '../utils/placeRules'
@@ -35,7 +35,7 @@ export function DateDetailScreen({ navigation, route }) {
       title={formatDateTitle(date, today, locale)}
       subtitle={joinDetails(
         getShortPlaceName(place, locale.t),
-        formatDayDistance(date, today, locale)
+        preventLineBreaks(formatDayDistance(date, today, locale))
       )}
       actions={<DayStepper date={date} today={today} onChange={showDate} />}
     >
@@ -43,7 +43,7 @@ export function DateDetailScreen({ navigation, route }) {
       {clockChange && <Banner icon='time' message={clockChange} />}
       <DayStats day={day} />
       <TimelineCard day={day} />
-      {weather && <HourlyWeatherCard weather={weather} timeZone={place.timeZone} />}
+      {weather && <HourlyWeatherCard key={date} weather={weather} timeZone={place.timeZone} />}
       <MoonCard day={day}>
         <DarkSkyRow day={day} />
       </MoonCard>

@@ -12,10 +12,12 @@ import { useScreenMetrics } from '../components/useScreenMetrics'
 import { useAccess } from '../contexts/EntitlementContext'
 import { useLocale } from '../contexts/LocaleContext'
 
+const OTHER_CONTENT_HEIGHT = 694
+
 export function PaywallScreen({ navigation, route }) {
   const { t } = useLocale()
   const { isFull } = useAccess()
-  const { isNarrow } = useScreenMetrics()
+  const { isNarrow, height } = useScreenMetrics()
   usePaywallExit(isFull)
 
   if (isFull) {
@@ -36,10 +38,11 @@ export function PaywallScreen({ navigation, route }) {
   return (
     <HeroLayout
       sky='night'
+      isCentered={false}
       corner={<CircleButton icon='close' label={t('common.close')} onPress={navigation.goBack} />}
       footer={<PurchasePanel />}
     >
-      <LogoDial scene='evening' size={isNarrow ? 72 : 140} />
+      <LogoDial scene='evening' size={Math.min(200, Math.max(72, height - OTHER_CONTENT_HEIGHT))} />
       <View className='mb-3'>
         <Text variant={isNarrow ? 'heading' : 'title'} role='heading' className='text-center'>
           {t('paywall.title')}

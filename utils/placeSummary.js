@@ -3,7 +3,7 @@ import { computeSunPosition } from '../astronomy/sunPosition'
 import { getPhaseArcs } from './dialArcs'
 import { getDialAngle } from './dialGeometry'
 import { formatQuantity } from './format/numbers'
-import { joinDetails, joinLabel } from './format/text'
+import { joinLabel } from './format/text'
 import { describeTime, formatEventTime } from './format/times'
 import { formatZoneDifference } from './format/zones'
 import { getDateInterval, getLocalDate } from './localDate'
@@ -19,7 +19,7 @@ export function describePlace(place, nowMs, goldenHourEnabled, locale) {
   const { elevationDeg } = computeSunPosition(place, nowMs)
   const text = {
     name: getPlaceName(place, t),
-    subtitle: joinDetails(place.subtitle, formatZoneDifference(timeZone, nowMs, locale)),
+    zoneDifference: formatZoneDifference(timeZone, nowMs, locale),
     time: describeTime(nowMs, timeZone, locale),
     sunrise: formatEventTime(sunDay.sunrise, { date, timeZone }, locale),
     sunset: formatEventTime(sunDay.sunset, { date, timeZone }, locale),
@@ -36,8 +36,9 @@ export function describePlace(place, nowMs, goldenHourEnabled, locale) {
     },
     accessibilityLabel: joinLabel(
       text.name,
-      text.subtitle,
+      place.subtitle,
       formatQuantity(text.time),
+      text.zoneDifference,
       text.polarState ?? joinLabel(...spokenEvents)
     ),
   }

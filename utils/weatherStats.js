@@ -100,6 +100,10 @@ export function describeHourlyWeather(day, hours, units, locale) {
   return {
     range: formatTemperatureRange(day, hours, units, locale),
     columns: knownHours.map((hour) => describeHourColumn(hour, day, units, locale)),
+    firstLightIndex: Math.max(
+      0,
+      knownHours.findIndex(({ endMs }) => endMs > day.sunDay.civilDawn)
+    ),
     coverageNote:
       coveredMs < day.endMs - day.startMs
         ? locale.t('weather.partial', { interval: formatInterval(covered, day, locale) })

@@ -31,7 +31,7 @@ export function DayLengthCard({ day }) {
       title={t('sun.dayLength')}
       note={formatZoneLabel(day.timeZone, sunDay.solarNoon, locale)}
     >
-      <View className='-mt-1.5 flex-row flex-wrap items-baseline gap-x-2.5'>
+      <View className='-mt-1.5 mb-1.5 flex-row flex-wrap items-baseline gap-x-2.5'>
         <Text variant='display'>{formatDayLength(sunDay.dayLengthSec, locale)}</Text>
         {isPolar && <Text color='sunrise'>{t(`sun.${sunDay.polarState}`)}</Text>}
         {(!isPolar || dayLengthChangeSec !== 0) && (

@@ -22,8 +22,8 @@ export function LogoDial({ size, scene, children }) {
   const { sunAngleDeg, isSunUp, hasStars, opacity } = SCENES[scene]
   return (
     <View className='items-center justify-center self-center' style={{ width: size, height: size }}>
+      {hasStars && <Stars dialSize={size} />}
       <DialCanvas>
-        {hasStars && <Stars />}
         <G opacity={opacity}>
           <PhaseRing arcs={LOGO_ARCS} ring={RINGS.phase} hasGlow />
           <Ticks anglesDeg={TICK_ANGLES_DEG} />

@@ -31,7 +31,7 @@ export function SunDial() {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={{ width: size, height: size, alignSelf: 'center' }}>
-        <NightStars elevation={elevation} />
+        <NightStars elevation={elevation} dialSize={size} />
         <DialFace hasRings={hasRings} goldenHourEnabled={goldenHourEnabled} />
         {hasRings && (
           <FadeIn riseDistance={0} style={StyleSheet.absoluteFill}>

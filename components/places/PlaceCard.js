@@ -31,7 +31,16 @@ export function PlaceCard({ place, isActive, isLocked, ...props }) {
   const { isNarrow, isLargeText } = useScreenMetrics()
   const summary = describePlace(place, useNowMs(), useSettings().goldenHourEnabled, locale)
   const lockedText = locale.t('common.locked')
-  const time = <Quantity {...summary.time} variant='clock' style={isNarrow && { fontSize: 22 }} />
+  const time = (
+    <View className={isLargeText ? '' : 'items-end'}>
+      <Quantity {...summary.time} variant='clock' style={isNarrow && { fontSize: 22 }} />
+      {summary.zoneDifference && (
+        <Text variant='caption' color='skyMuted'>
+          {summary.zoneDifference}
+        </Text>
+      )}
+    </View>
+  )
   return (
     <SpringPressable
       aria-label={isLocked ? joinLabel(summary.name, lockedText) : summary.accessibilityLabel}
@@ -61,9 +70,9 @@ export function PlaceCard({ place, isActive, isLocked, ...props }) {
           {place.isCurrentLocation && <Icon name='navigate' size={13} />}
           {isActive && <Icon name='checkmark-circle' size={17} color='positive' />}
         </View>
-        {summary.subtitle !== '' && (
+        {place.subtitle !== '' && (
           <Text variant='secondary' color='skyMuted'>
-            {summary.subtitle}
+            {place.subtitle}
           </Text>
         )}
         {isLocked ? <Text variant='secondary'>{lockedText}</Text> : <SunTimes summary={summary} />}

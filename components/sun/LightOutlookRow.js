@@ -5,12 +5,14 @@ import { joinLabel } from '../../utils/format/text'
 import { describeOutlookEntry } from '../../utils/lightOutlook'
 import { IconTile } from '../IconTile'
 import { Text } from '../Text'
+import { useScreenMetrics } from '../useScreenMetrics'
 import { CONDITIONS_COLORS } from '../weather/conditionsColors'
 
 const LINE_CLASS = 'flex-row flex-wrap items-baseline justify-between gap-x-2'
 
 export function LightOutlookRow({ entry, today, onPress }) {
   const text = describeOutlookEntry(entry, today, useLocale())
+  const { isNarrow } = useScreenMetrics()
   const color = CONDITIONS_COLORS[entry.conditions]
   return (
     <Pressable
@@ -19,10 +21,12 @@ export function LightOutlookRow({ entry, today, onPress }) {
       onPress={onPress}
       className='min-h-[58px] flex-row items-center gap-3 py-2 active:opacity-60'
     >
-      <IconTile
-        name={getConditionsIcon(entry.conditions, true) ?? 'camera'}
-        color={color ?? 'golden'}
-      />
+      {!isNarrow && (
+        <IconTile
+          name={getConditionsIcon(entry.conditions, true) ?? 'camera'}
+          color={color ?? 'golden'}
+        />
+      )}
       <View className='flex-1'>
         <View className={LINE_CLASS}>
           <Text className='shrink'>{text.title}</Text>

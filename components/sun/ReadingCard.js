@@ -20,8 +20,8 @@ export const ReadingCard = memo(function ReadingCard(props) {
       className={`${CARD_CLASS} py-[13px] pr-2 ${isNarrow ? 'pl-3' : 'pl-4'}`}
       style={{ width }}
     >
-      <View className={`absolute ${isNarrow ? 'right-1 top-5' : 'right-3 top-3.5'}`}>
-        <Graphic value={graphicValue} size={isNarrow ? 32 : 44} />
+      <View className={`absolute ${isNarrow ? 'right-2 top-6' : 'right-3 top-3.5'}`}>
+        <Graphic value={graphicValue} size={isNarrow ? 30 : 44} />
       </View>
       <Text variant='label'>{label}</Text>
       <Quantity value={value} unit={unit} />

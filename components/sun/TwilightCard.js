@@ -16,7 +16,8 @@ export function TwilightCard({ day }) {
   const { isNarrow, isLargeText } = useScreenMetrics()
   // Without room for three columns, the times go under the name.
   const isStacked = isNarrow || isLargeText
-  const rowClass = isStacked ? 'gap-1' : 'flex-row items-center'
+  const shownRows = rows.filter(({ isAbsent }) => !(isStacked && isAbsent))
+  const rowClass = isStacked ? 'gap-1.5' : 'flex-row items-center'
   const cellsClass = isStacked ? 'flex-row gap-1' : 'flex-1 flex-row gap-1'
   const cellClass = isStacked ? 'flex-1' : 'flex-1 text-right'
   const nameStyle = isStacked ? null : { width: NAME_WIDTH }
@@ -31,7 +32,7 @@ export function TwilightCard({ day }) {
   return (
     <View className={`${CARD_CLASS} px-4`}>
       <View className={`${rowClass} py-3`}>
-        <Text variant='label' role='heading' style={nameStyle}>
+        <Text variant='label' role='heading' color={isStacked ? 'text' : 'muted'} style={nameStyle}>
           {t('sun.twilight.title')}
         </Text>
         <View className={cellsClass}>
@@ -42,7 +43,7 @@ export function TwilightCard({ day }) {
           ))}
         </View>
       </View>
-      {rows.map(({ phase, name, cells, accessibilityLabel }) => (
+      {shownRows.map(({ phase, name, cells, accessibilityLabel }) => (
         <View
           key={phase}
           accessible

@@ -1,3 +1,4 @@
+import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { Icon } from '../Icon'
@@ -36,6 +37,13 @@ function HourColumn({ column }) {
 /** `weather` comes from describeHourlyWeather. */
 export function HourlyWeatherCard({ weather, timeZone }) {
   const { t } = useLocale()
+  const scrollRef = useRef(null)
+
+  function scrollToFirstLight(contentWidth) {
+    const x = (contentWidth * weather.firstLightIndex) / weather.columns.length
+    scrollRef.current?.scrollTo({ x, animated: false })
+  }
+
   return (
     <InfoCard title={t('weather.title')} note={weather.range}>
       {weather.coverageNote && (
@@ -45,7 +53,9 @@ export function HourlyWeatherCard({ weather, timeZone }) {
       )}
       <View className='-mx-4 -mb-3'>
         <ScrollView
+          ref={scrollRef}
           horizontal
+          onContentSizeChange={scrollToFirstLight}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{ paddingHorizontal: 6 }}
         >

@@ -17,19 +17,21 @@ export function WeatherCredit({ timeZone }) {
   const { status, fetchedAt } = useWeather()
   const isStale = status === 'stale'
   return (
-    <View className='flex-row items-center justify-between gap-x-3 px-4'>
-      <View className='shrink flex-row items-center gap-1.5'>
+    <View className='flex-row flex-wrap items-start justify-between gap-x-3 px-4 pt-3.5'>
+      <View className='max-w-full flex-row items-center gap-1.5'>
         {isStale && <Icon name='cloud-offline' size={14} color='sunrise' />}
         <Text variant='caption' color={isStale ? 'sunrise' : 'muted'} className='shrink'>
           {formatUpdateTime(fetchedAt, useNowMs(), timeZone, locale)}
         </Text>
       </View>
-      <TextButton
-        role='link'
-        variant='caption'
-        label={locale.t('weather.credit')}
-        onPress={() => openUrl(OPEN_METEO_URL)}
-      />
+      <View className='-mt-3.5 max-w-full'>
+        <TextButton
+          role='link'
+          variant='caption'
+          label={locale.t('weather.credit')}
+          onPress={() => openUrl(OPEN_METEO_URL)}
+        />
+      </View>
     </View>
   )
 }

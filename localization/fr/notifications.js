@@ -19,7 +19,7 @@ export default {
     },
     offset: {
       before: '{{minutes}}\u00a0min avant',
-      onTime: 'À l’heure même',
+      onTime: 'À l’heure',
       after: '{{minutes}}\u00a0min après',
     },
     summaryTime: 'Heure',

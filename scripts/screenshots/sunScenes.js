@@ -22,7 +22,10 @@ async function reopenOffline(page, t) {
 }
 
 export const SUN_SCENES = {
-  'launch-splash': { beforeLoad: (page) => page.route('**/*.ttf', () => {}), readySelector: 'svg' },
+  'launch-splash': {
+    beforeLoad: (page) => page.route('**/worker-*.js', () => {}),
+    readySelector: 'svg',
+  },
   'launch-storage-error': { overrides: { storage: 'failing' } },
   // The sun maths calls Math.acos, and the error screen does not.
   'launch-unexpected-error': { beforeLoad: (page) => page.addInitScript('delete Math.acos') },
