@@ -6,6 +6,11 @@ const { abs, acos, asin, cos, round, sin, sqrt, PI } = Math
 
 export const HORIZON_ELEVATION_DEG = -0.833
 
+export function isAboveHorizon(elevationDeg) {
+  'worklet'
+  return elevationDeg > HORIZON_ELEVATION_DEG
+}
+
 /** Geometric elevations in ascending order, with the names of their two crossings. */
 export const SUN_THRESHOLDS = [
   { elevationDeg: -18, rising: 'astroDawn', setting: 'astroDusk' },
@@ -139,7 +144,7 @@ export function computeSunEvents(observer, noonMs) {
   if (events.sunrise !== null || events.sunset !== null) {
     events.dayLengthSec = computeDayLengthSec(events, model)
     events.polarState = 'normal'
-  } else if (events.noonElevationDeg > HORIZON_ELEVATION_DEG) {
+  } else if (isAboveHorizon(events.noonElevationDeg)) {
     events.dayLengthSec = DAY_MS / 1000
     events.polarState = 'polarDay'
   }

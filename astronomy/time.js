@@ -1,6 +1,7 @@
 export const MINUTE_MS = 60_000
 export const HOUR_MS = 3_600_000
 export const DAY_MS = 86_400_000
+export const MINUTES_PER_DAY = 1440
 
 const J2000_MS = Date.UTC(2000, 0, 1, 12)
 const CENTURY_MS = 36_525 * DAY_MS

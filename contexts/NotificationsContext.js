@@ -3,7 +3,7 @@ import { resolvePreferences } from '../utils/access'
 import { useAccess } from './EntitlementContext'
 import { useLocale } from './LocaleContext'
 import { useIsForeground, useServices, useStoredState } from './ServicesContext'
-import { useAttempt } from './ToastContext'
+import { useAttemptAction } from './ToastContext'
 import { useOutputSync } from './useOutputSync'
 
 const INITIAL_PERMISSION = { granted: false, canAskAgain: true }
@@ -15,7 +15,7 @@ export function NotificationsProvider({ children }) {
   const storedPreferences = useStoredState('notificationPreferences')
   const access = useAccess()
   const { t } = useLocale()
-  const attempt = useAttempt()
+  const attemptAction = useAttemptAction()
   const isForeground = useIsForeground()
   const [{ granted, canAskAgain }, setPermission] = useState(INITIAL_PERMISSION)
   const [isExact, setIsExact] = useState(true)
@@ -31,7 +31,7 @@ export function NotificationsProvider({ children }) {
 
   const value = useMemo(() => {
     const updatePreference = (kind, changes) =>
-      attempt(storage.updateNotificationPreference(kind, changes))
+      attemptAction(storage.updateNotificationPreference(kind, changes))
 
     async function requestAndEnable(kind) {
       await notifier.configureChannel(t('notifications.channel'))
@@ -51,11 +51,11 @@ export function NotificationsProvider({ children }) {
       hasScheduleFailed,
       retrySchedule,
       updatePreference,
-      enableNotification: (kind) => attempt(requestAndEnable(kind), 'notificationsFailed'),
+      enableNotification: (kind) => attemptAction(requestAndEnable(kind), 'notificationsFailed'),
     }
   }, [
     access,
-    attempt,
+    attemptAction,
     canAskAgain,
     granted,
     hasScheduleFailed,

@@ -3,7 +3,7 @@ import { resolveSettings } from '../utils/access'
 import { useAccess } from './EntitlementContext'
 import { useLocale } from './LocaleContext'
 import { useServices, useStoredState } from './ServicesContext'
-import { useAttempt } from './ToastContext'
+import { useAttemptAction } from './ToastContext'
 
 const SettingsContext = createContext(null)
 
@@ -12,14 +12,14 @@ export function SettingsProvider({ children }) {
   const storedSettings = useStoredState('settings')
   const access = useAccess()
   const { defaultUnits } = useLocale()
-  const attempt = useAttempt()
+  const attemptAction = useAttemptAction()
 
   const value = useMemo(
     () => ({
       ...resolveSettings(storedSettings, access, defaultUnits),
-      updateSettings: (changes) => attempt(storage.updateSettings(changes)),
+      updateSettings: (changes) => attemptAction(storage.updateSettings(changes)),
     }),
-    [access, attempt, defaultUnits, storage, storedSettings]
+    [access, attemptAction, defaultUnits, storage, storedSettings]
   )
   return <SettingsContext value={value}>{children}</SettingsContext>
 }

@@ -39,10 +39,10 @@ export function useSetToast() {
 }
 
 /**
- * Returns `attempt(promise, fallbackCode)`, which resolves to whether `promise` succeeded. A failure
+ * Returns `attemptAction(promise, fallbackCode)`, which resolves to whether `promise` succeeded. A failure
  * shows the text for its code, or for `fallbackCode` when its code has none.
  */
-export function useAttempt() {
+export function useAttemptAction() {
   const { logger } = useServices()
   const { t } = useLocale()
   const setToast = useSetToast()

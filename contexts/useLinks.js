@@ -1,13 +1,13 @@
 import { useServices } from './ServicesContext'
-import { useAttempt } from './ToastContext'
+import { useAttemptAction } from './ToastContext'
 
 /** Opens pages outside the app, and tells the user when that fails. */
 export function useLinks() {
   const { links, notifier } = useServices()
-  const attempt = useAttempt()
+  const attemptAction = useAttemptAction()
   return {
-    openUrl: (url) => attempt(links.openUrl(url), 'openFailed'),
-    openSystemSettings: () => attempt(links.openSystemSettings(), 'openFailed'),
-    openExactAlarmSettings: () => attempt(notifier.openExactAlarmSettings(), 'openFailed'),
+    openUrl: (url) => attemptAction(links.openUrl(url), 'openFailed'),
+    openSystemSettings: () => attemptAction(links.openSystemSettings(), 'openFailed'),
+    openExactAlarmSettings: () => attemptAction(notifier.openExactAlarmSettings(), 'openFailed'),
   }
 }

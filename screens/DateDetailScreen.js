@@ -43,7 +43,9 @@ export function DateDetailScreen({ navigation, route }) {
       {clockChange && <Banner icon='time' message={clockChange} />}
       <DayStats day={day} />
       <TimelineCard day={day} />
-      {weather && <HourlyWeatherCard key={date} weather={weather} timeZone={place.timeZone} />}
+      {weather && date >= today && (
+        <HourlyWeatherCard key={date} weather={weather} timeZone={place.timeZone} />
+      )}
       <MoonCard day={day}>
         <DarkSkyRow day={day} />
       </MoonCard>

@@ -25,7 +25,8 @@ export function findChromium() {
 }
 
 export async function startPreviewServer() {
-  const server = createServer((request, response) =>
+  // The `places` override can hold hundreds of places.
+  const server = createServer({ maxHeaderSize: 2 ** 20 }, (request, response) =>
     serveFile(request, response, { public: EXPORT_DIRECTORY })
   )
   await once(server.listen(0, '127.0.0.1'), 'listening')

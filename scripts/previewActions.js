@@ -17,8 +17,8 @@ export async function searchPlaces(page, query) {
   await page.getByRole('textbox').fill(query)
 }
 
-/** Drags around the visible dial or compass by `sweepDeg`, and stops before releasing. */
-export async function dragDial(page, sweepDeg, startDeg = 180) {
+/** Presses the visible dial or compass at `startDeg`, and resolves to `moveToAngle(angleDeg)`. */
+export async function pressDial(page, startDeg) {
   const { x, y, width } = await page.getByRole('slider').boundingBox()
   const moveToAngle = (angleDeg) => {
     const point = getDialPoint(angleDeg, width * 0.36)
@@ -26,6 +26,12 @@ export async function dragDial(page, sweepDeg, startDeg = 180) {
   }
   await moveToAngle(startDeg)
   await page.mouse.down()
+  return moveToAngle
+}
+
+/** Drags by `sweepDeg`, and stops before releasing. */
+export async function dragDial(page, sweepDeg, startDeg = 180) {
+  const moveToAngle = await pressDial(page, startDeg)
   const stepCount = Math.ceil(Math.abs(sweepDeg) / DRAG_STEP_DEG)
   for (let step = 1; step <= stepCount; step += 1) {
     await moveToAngle(startDeg + (sweepDeg * step) / stepCount)

@@ -47,9 +47,12 @@ export function createAppStoreBilling({ nativeStore, clock }) {
 
     async purchase(productId) {
       const result = await nativeStore.purchase(productId)
-      if (result === 'purchased') return getEntitlement()
-      const code = result === 'pending' ? 'purchasePending' : 'purchaseCancelled'
-      throw new CodedError(code, `purchase of productId ${productId} is ${result}`)
+      const rejectPurchase = (cause) => {
+        const code = result === 'cancelled' ? 'purchaseCancelled' : 'purchasePending'
+        throw new CodedError(code, `purchase of productId ${productId} is ${result}`, { cause })
+      }
+      // Once the user has paid, a status that cannot be read counts as pending, not as failed.
+      return result === 'purchased' ? getEntitlement().catch(rejectPurchase) : rejectPurchase()
     },
 
     async restore() {

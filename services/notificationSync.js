@@ -1,18 +1,23 @@
 import { planNotifications, reconcileNotifications } from '../utils/notificationPlan'
 import { describeNotification } from '../utils/notificationText'
-import { settleAll } from '../utils/promises'
+import { applyTimeout, settleAll } from '../utils/promises'
+
+const CALL_TIMEOUT_MS = 10_000
+
+// A stalled call ends the sync, so it cannot resume later and apply an outdated plan.
+const limitCall = (promise) => applyTimeout(promise, CALL_TIMEOUT_MS)
 
 /** Makes the pending notifications match the plan. A rejected item stops none of the others. */
 export async function syncNotifications(notifier, { place, preferences, locale, nowMs }) {
-  await notifier.configureChannel(locale.t('notifications.channel'))
-  const { granted } = await notifier.getPermission()
+  await limitCall(notifier.configureChannel(locale.t('notifications.channel')))
+  const { granted } = await limitCall(notifier.getPermission())
   const input = { place, preferences: granted ? preferences : [], nowMs }
   const { toSchedule, idsToCancel } = reconcileNotifications({
     ...input,
     planned: planNotifications(input),
-    pending: await notifier.listPending(),
+    pending: await limitCall(notifier.listPending()),
   })
-  await settleAll([
+  const calls = [
     ...idsToCancel.map((id) => notifier.cancelNotification(id)),
     ...toSchedule.map((notification) =>
       notifier.scheduleNotification({
@@ -20,5 +25,6 @@ export async function syncNotifications(notifier, { place, preferences, locale, 
         ...describeNotification(notification, place, locale),
       })
     ),
-  ])
+  ]
+  await limitCall(settleAll(calls))
 }

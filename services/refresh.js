@@ -28,12 +28,12 @@ function resolveState(state, locale, nowMs) {
 /** The work that the app and the background task share. None of it needs React. */
 export function createRefresh(services) {
   const { storage, clock, device, weatherClient, billing, notifier, widget, logger } = services
-  const enqueue = createSerialQueue()
+  const enqueueTask = createSerialQueue()
 
   /** Logs a failure instead of rejecting, and resolves to whether `step` succeeded. */
   async function attemptStep(step) {
     try {
-      await applyTimeout(step(), STEP_TIMEOUT_MS)
+      await step()
       return true
     } catch (error) {
       logger.warn(error)
@@ -59,9 +59,11 @@ export function createRefresh(services) {
   function refreshEntitlement() {
     return attemptStep(async () => {
       const { entitlement: previous } = await storage.loadState()
-      const entitlement = await billing.getEntitlement()
+      const entitlement = await applyTimeout(billing.getEntitlement(), STEP_TIMEOUT_MS)
       // A purchase that completed during the check is newer than the check's result.
-      const isSuperseded = storage.getState().entitlement !== previous && !entitlement.active
+      const isSuperseded =
+        storage.getState().entitlement?.expiresAt > (previous?.expiresAt ?? 0) &&
+        !entitlement.active
       if (!isSuperseded) await storage.saveEntitlement(entitlement)
     })
   }
@@ -74,10 +76,13 @@ export function createRefresh(services) {
         createLocale(device.getPreferences()),
         clock.getNowMs()
       )
-    return enqueue(async () => ({
+    return enqueueTask(async () => ({
       isScheduled: await attemptStep(async () => syncNotifications(notifier, await readInput())),
       isPublished: await attemptStep(async () =>
-        widget.publishSnapshot(buildWidgetSnapshot(await readInput()))
+        applyTimeout(
+          widget.publishSnapshot(buildWidgetSnapshot(await readInput())),
+          STEP_TIMEOUT_MS
+        )
       ),
     }))
   }

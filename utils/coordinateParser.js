@@ -13,6 +13,8 @@ const PAIR_PATTERNS = [
 ]
 // "59,9,10" is 59.9 and 10, or 59 and 9.10.
 const AMBIGUOUS_COMMAS = /^[+-]?\d+,\d+,\d+$/
+// "59,9139" is a latitude whose longitude has not been typed yet.
+const LONE_DECIMAL = /^[+-]?\d+,\d{4,}$/
 
 function normalizeSymbols(text) {
   return text
@@ -66,7 +68,7 @@ export function parseCoordinates(text, westLetter = 'W') {
   const normalized = normalizeSymbols(text)
   if (AMBIGUOUS_COMMAS.test(normalized)) throw createFormatError(text)
   const match = PAIR_PATTERNS.map((pattern) => pattern.exec(normalized)).find(Boolean)
-  if (!match) return null
+  if (!match || LONE_DECIMAL.test(normalized)) return null
 
   const first = parseAngle(match[1], westLetter)
   const second = parseAngle(match[2], westLetter)

@@ -5,11 +5,11 @@ export const KM_PER_DEG = EARTH_RADIUS_KM * RAD_PER_DEG
 
 /** Great-circle distance by the haversine formula. */
 export function computeDistanceKm(first, second) {
-  const haversine = (angleDeg) => Math.sin((angleDeg * RAD_PER_DEG) / 2) ** 2
+  const computeHaversine = (angleDeg) => Math.sin((angleDeg * RAD_PER_DEG) / 2) ** 2
   const cosProduct =
     Math.cos(first.latitude * RAD_PER_DEG) * Math.cos(second.latitude * RAD_PER_DEG)
   const halfChordSquared =
-    haversine(second.latitude - first.latitude) +
-    cosProduct * haversine(second.longitude - first.longitude)
+    computeHaversine(second.latitude - first.latitude) +
+    cosProduct * computeHaversine(second.longitude - first.longitude)
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(halfChordSquared)))
 }

@@ -38,6 +38,10 @@ function validateHourly(hourly) {
       `hourly.${name} must hold only numbers and nulls`
     )
   }
+  assertValid(
+    FORECAST_VARIABLES.some(({ name }) => hourly[name].some(Number.isFinite)),
+    'hourly must hold at least one value that is not null'
+  )
 }
 
 /** Converts a parsed response body to WeatherHour values. Throws a CodedError if it is invalid. */

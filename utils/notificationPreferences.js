@@ -1,10 +1,10 @@
+import { MINUTES_PER_DAY } from '../astronomy/time'
 import { padTwoDigits } from './format/numbers'
 
 export const NOTIFICATION_KINDS = ['sunrise', 'sunset', 'goldenHour', 'summary']
 export const MAX_OFFSET_MINUTES = 120
 
 const FINE_OFFSET_RANGE_MINUTES = 60
-const MINUTES_PER_DAY = 1440
 
 /** The adjacent offset in `direction` (-1 or 1): steps of 5 minutes up to an hour, then of 15. */
 export function stepOffset(offsetMinutes, direction) {

@@ -1,7 +1,9 @@
 import { DAY_MS } from '../astronomy/time'
 import { formatDayAndTime } from './format/dates'
 import { formatDayLength, formatDayLengthChange } from './format/durations'
+import { joinDetails } from './format/text'
 import { formatTime } from './format/times'
+import { formatZoneLabel } from './format/zones'
 import { planNotifications } from './notificationPlan'
 import { getPlaceName } from './placeRules'
 import { getDayLengthChangeSec, getSunDay } from './sunDay'
@@ -51,7 +53,7 @@ export function formatNextAlert(preference, place, nowMs, locale) {
   if (!place) return locale.t('notifications.needsPlace')
   const [next] = planNotifications({ place, preferences: [preference], nowMs })
   if (!next) return locale.t('notifications.noneDue')
-  return locale.t('notifications.next', {
-    time: formatDayAndTime(next.triggerMs, nowMs, place.timeZone, locale),
-  })
+  const time = formatDayAndTime(next.triggerMs, nowMs, place.timeZone, locale)
+  const zoneLabel = formatZoneLabel(place.timeZone, next.triggerMs, locale)
+  return joinDetails(locale.t('notifications.next', { time }), zoneLabel)
 }

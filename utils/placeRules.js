@@ -1,9 +1,9 @@
 import { computeDistanceKm } from './distance'
 
-export const MAX_NAME_LENGTH = 60
 export const MAX_QUERY_LENGTH = 100
 export const CURRENT_LOCATION_NAME = 'Current location'
 
+const MAX_NAME_LENGTH = 60
 const SHORT_NAME_LENGTH = 20
 const DUPLICATE_RADIUS_KM = 0.1
 const LOCATION_REFRESH_DISTANCE_KM = 5

@@ -1,4 +1,4 @@
-import { HORIZON_ELEVATION_DEG } from '../astronomy/sunEvents'
+import { isAboveHorizon } from '../astronomy/sunEvents'
 import { computeSunPosition } from '../astronomy/sunPosition'
 import { getPhaseArcs } from './dialArcs'
 import { getDialAngle } from './dialGeometry'
@@ -32,7 +32,7 @@ export function describePlace(place, nowMs, goldenHourEnabled, locale) {
     dial: {
       arcs: getPhaseArcs(place, date, goldenHourEnabled),
       sunAngleDeg: getDialAngle(getDateInterval(date, timeZone), nowMs),
-      isSunUp: elevationDeg > HORIZON_ELEVATION_DEG,
+      isSunUp: isAboveHorizon(elevationDeg),
     },
     accessibilityLabel: joinLabel(
       text.name,

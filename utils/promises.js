@@ -11,7 +11,7 @@ export function applyTimeout(promise, timeoutMs) {
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer))
 }
 
-/** Returns `enqueue(task)`, which runs tasks one at a time. A rejection stops no later task. */
+/** Returns `enqueueTask(task)`, which runs tasks one at a time. A rejection stops no later task. */
 export function createSerialQueue() {
   let tail = Promise.resolve()
   return (task) => {

@@ -4,7 +4,8 @@ import { findMaximum } from './collections'
 import { getLocalDate, listDates } from './localDate'
 import { getSunDay } from './sunDay'
 
-const SEARCH_DAY_COUNT = 366
+// At a pole, consecutive sunrises can be 366 dates apart.
+const SEARCH_DAY_COUNT = 367
 // About the width of the sun's disk.
 const MATCH_TOLERANCE_DEG = 0.5
 

@@ -21,7 +21,7 @@ export function getDayLengthChangeSec(place, date) {
 }
 
 /** The sunrise and sunset of `date` that exist, as { kind, timeMs } in chronological order. */
-export function listHorizonEvents(place, date) {
+function listHorizonEvents(place, date) {
   const events = getCachedEvents(place, date)
   return HORIZON_EVENT_KINDS.filter((kind) => events[kind] !== null)
     .map((kind) => ({ kind, timeMs: events[kind] }))

@@ -13,7 +13,7 @@ import { listClockHours } from './localDate'
 
 // Square-root scales keep drizzle and a breeze visible beside a downpour and a gale.
 const FULL_SCALE_PRECIPITATION_MM = 8
-const FULL_SCALE_WIND_MS = 21
+const FULL_SCALE_WIND_MPS = 21
 const SEGMENT_GAP_DEG = 1.2
 const WIND_STEPS_PER_HOUR = 4
 const TEMPERATURE_LABEL_STEP_HOURS = 2
@@ -45,13 +45,13 @@ function buildPrecipitationPaths(segments) {
 
 function sampleWindRun(day, run) {
   return run.flatMap(({ time, startMs, endMs, windSpeedMs }, index) => {
-    const changeMs = (run[index + 1]?.windSpeedMs ?? windSpeedMs) - windSpeedMs
+    const changeMps = (run[index + 1]?.windSpeedMs ?? windSpeedMs) - windSpeedMs
     return createRange(WIND_STEPS_PER_HOUR + 1).map((step) => {
       const timeMs = startMs + ((endMs - startMs) * step) / WIND_STEPS_PER_HOUR
-      const speedMs = windSpeedMs + (changeMs * (timeMs - time)) / HOUR_MS
+      const speedMps = windSpeedMs + (changeMps * (timeMs - time)) / HOUR_MS
       return {
         angleDeg: getDialAngle(day, timeMs),
-        radius: scaleRadius(speedMs, FULL_SCALE_WIND_MS, RINGS.wind),
+        radius: scaleRadius(speedMps, FULL_SCALE_WIND_MPS, RINGS.wind),
       }
     })
   })

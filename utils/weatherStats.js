@@ -1,4 +1,4 @@
-import { HORIZON_ELEVATION_DEG } from '../astronomy/sunEvents'
+import { isAboveHorizon } from '../astronomy/sunEvents'
 import { computeSunPosition } from '../astronomy/sunPosition'
 import { classifyConditions, getConditionsIcon, listHoursWithin, listKnownValues } from './forecast'
 import { formatAdjacentDay, formatDate } from './format/dates'
@@ -77,7 +77,7 @@ function describeHourColumn(hour, day, units, locale) {
     startMs: hour.startMs,
     time: formatCompactTime(hour.startMs, day.timeZone, locale),
     conditions,
-    icon: getConditionsIcon(conditions, elevationDeg > HORIZON_ELEVATION_DEG),
+    icon: getConditionsIcon(conditions, isAboveHorizon(elevationDeg)),
     temperature,
     rainChance: formatPercentage('units.percent', hour.precipitationProbability, locale),
     wind,

@@ -1,5 +1,5 @@
 // targets/widget/Snapshot.swift decodes this format. Change both together and raise the version.
-import { HORIZON_ELEVATION_DEG } from '../astronomy/sunEvents'
+import { isAboveHorizon } from '../astronomy/sunEvents'
 import { computeSunPosition } from '../astronomy/sunPosition'
 import { HOUR_MS } from '../astronomy/time'
 import { getSkyColors } from '../theme/sky'
@@ -55,8 +55,7 @@ function listEntryTimes(startMs, endMs) {
 }
 
 function buildEntries(period, { place, settings, hours, theme, locale, nowMs }) {
-  const isSunUp =
-    computeSunPosition(place, getMidpointMs(period)).elevationDeg > HORIZON_ELEVATION_DEG
+  const isSunUp = isAboveHorizon(computeSunPosition(place, getMidpointMs(period)).elevationDeg)
   return listEntryTimes(Math.max(period.startMs, nowMs), period.endMs).map((startMs) => {
     const hasWeather = settings.widgetShowWeather && startMs < nowMs + WEATHER_RANGE_MS
     const hour = getWeatherHour(hasWeather ? hours : [], startMs)

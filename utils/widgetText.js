@@ -9,15 +9,16 @@ import { getPlaceName } from './placeRules'
 import { findNextEvent, getDayLengthChangeSec, getSunDay, listSurroundingEvents } from './sunDay'
 
 /** A clock time when the event is close enough to be unambiguous, otherwise its date. */
-function describeNextEvent(event, { endMs }, timeZone, locale) {
-  if (event.timeMs - endMs < DAY_MS) return describeTime(event.timeMs, timeZone, locale)
+function describeNextEvent(event, { startMs }, timeZone, locale) {
+  if (event.timeMs - startMs < DAY_MS) return describeTime(event.timeMs, timeZone, locale)
   return { value: formatDate(getLocalDate(event.timeMs, timeZone), 'dayMonth', locale), unit: '' }
 }
 
 function formatGoldenHour(goldenHours, period, timeZone, locale) {
   const goldenHour = goldenHours.find(({ endMs }) => roundToMinute(endMs) > period.startMs)
   if (!goldenHour || goldenHour.startMs - period.startMs > DAY_MS) return null
-  const interval = formatInterval(goldenHour, { date: goldenHour.date, timeZone }, locale)
+  const date = goldenHour.date > period.date ? goldenHour.date : period.date
+  const interval = formatInterval(goldenHour, { date, timeZone }, locale)
   return locale.t('widget.goldenHour', { interval })
 }
 

@@ -25,12 +25,12 @@ function buildBandPath(sunDays, noonHours, threshold) {
 
 /** In polar regions the extreme lasts for a run of dates, which can wrap around the new year. */
 function formatExtremeDates(sunDays, extreme, locale) {
-  const format = ({ date }) => formatDate(date, 'dayMonth', locale)
-  if (extreme.polarState === 'normal') return format(extreme)
+  const formatDay = ({ date }) => formatDate(date, 'dayMonth', locale)
+  if (extreme.polarState === 'normal') return formatDay(extreme)
   const isInRun = (index) => sunDays.at(index % sunDays.length).polarState === extreme.polarState
   const first = sunDays.find((_, index) => isInRun(index) && !isInRun(index - 1))
   const last = sunDays.find((_, index) => isInRun(index) && !isInRun(index + 1))
-  return first === last ? format(first) : `${format(first)} – ${format(last)}`
+  return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`
 }
 
 /** Near the equator, several dates have the same length in whole seconds. */

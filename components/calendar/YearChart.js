@@ -1,6 +1,7 @@
 import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
+import { MINUTES_PER_DAY } from '../../astronomy/time'
 import { useLocale } from '../../contexts/LocaleContext'
 import { useTheme } from '../../contexts/ThemeContext'
 import { capitalizeText } from '../../utils/format/text'
@@ -8,7 +9,6 @@ import { formatHour } from '../../utils/format/times'
 import { Text } from '../Text'
 
 const PLOT_HEIGHT = 112
-const MINUTES_PER_DAY = 1440
 // Copies a day earlier and later bring in the parts of a band that lie across midnight.
 const COPY_OFFSETS = [-MINUTES_PER_DAY, 0, MINUTES_PER_DAY]
 

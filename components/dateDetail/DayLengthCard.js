@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { HORIZON_ELEVATION_DEG } from '../../astronomy/sunEvents'
+import { isAboveHorizon } from '../../astronomy/sunEvents'
 import { useLocale } from '../../contexts/LocaleContext'
 import { formatWeekday } from '../../utils/format/dates'
 import { formatDayLength, formatDayLengthChange } from '../../utils/format/durations'
@@ -23,7 +23,7 @@ export function DayLengthCard({ day }) {
       x={getElapsedFraction(day, sunDay.solarNoon) * width}
       y={convertElevationToY(scale, sunDay.noonElevationDeg)}
       radius={6.5}
-      isUp={sunDay.noonElevationDeg > HORIZON_ELEVATION_DEG}
+      isUp={isAboveHorizon(sunDay.noonElevationDeg)}
     />
   )
   return (

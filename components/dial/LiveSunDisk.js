@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { HORIZON_ELEVATION_DEG } from '../../astronomy/sunEvents'
+import { isAboveHorizon } from '../../astronomy/sunEvents'
 import { useSpin } from '../../contexts/SpinContext'
 import { SunDisk } from './SunDisk'
 
 function SunState({ isUp, ...props }) {
   const { elevation } = useSpin()
   const visibilityStyle = useAnimatedStyle(() => {
-    const isSunUp = elevation.value > HORIZON_ELEVATION_DEG
+    const isSunUp = isAboveHorizon(elevation.value)
     return { opacity: isSunUp === isUp ? 1 : 0 }
   })
   return (

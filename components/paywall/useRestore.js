@@ -1,12 +1,12 @@
 import { useEntitlement } from '../../contexts/EntitlementContext'
 import { useLocale } from '../../contexts/LocaleContext'
-import { useAttempt, useSetToast } from '../../contexts/ToastContext'
+import { useAttemptAction, useSetToast } from '../../contexts/ToastContext'
 
 /** Returns a function that restores purchases and shows the result in a toast. */
 export function useRestore() {
   const { t } = useLocale()
   const { restorePurchases } = useEntitlement()
-  const attempt = useAttempt()
+  const attemptAction = useAttemptAction()
   const setToast = useSetToast()
 
   async function restoreAndReport() {
@@ -20,5 +20,5 @@ export function useRestore() {
       if (error.code !== 'purchaseCancelled') throw error
     }
   }
-  return () => attempt(restoreAndReport(), 'restoreFailed')
+  return () => attemptAction(restoreAndReport(), 'restoreFailed')
 }

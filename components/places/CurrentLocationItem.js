@@ -1,7 +1,8 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { usePlaces } from '../../contexts/PlacesContext'
+import { useIsForeground } from '../../contexts/ServicesContext'
 import { useTheme } from '../../contexts/ThemeContext'
 import { useLinks } from '../../contexts/useLinks'
 import { Banner } from '../Banner'
@@ -18,6 +19,12 @@ export function CurrentLocationItem({ onLocated }) {
   const { activateCurrentLocation, isLocationRevoked } = usePlaces()
   const [isLocating, runOnce] = useSingleFlight()
   const [errorCode, setErrorCode] = useState(null)
+  const isForeground = useIsForeground()
+
+  // The user may have left to fix the cause in the system settings.
+  useEffect(() => {
+    if (!isForeground) setErrorCode(null)
+  }, [isForeground])
 
   async function locateUser() {
     setErrorCode(null)

@@ -5,7 +5,7 @@ import { useLocale } from '../../contexts/LocaleContext'
 import { usePaywall } from '../../contexts/PaywallContext'
 import { usePlaces } from '../../contexts/PlacesContext'
 import { useServices } from '../../contexts/ServicesContext'
-import { useAttempt, useSetToast } from '../../contexts/ToastContext'
+import { useAttemptAction, useSetToast } from '../../contexts/ToastContext'
 import { canAddPlace, findFreePlace, isPlaceLocked } from '../../utils/access'
 import {
   convertResultToPlace,
@@ -25,7 +25,7 @@ export function usePlaceActions(onActivated) {
   const { places, activePlace } = usePlaces()
   const access = useAccess()
   const { openPaywall } = usePaywall()
-  const attempt = useAttempt()
+  const attemptAction = useAttemptAction()
   const setToast = useSetToast()
   const [, runOnce] = useSingleFlight()
   const [sheet, setSheet] = useState(null)
@@ -35,7 +35,7 @@ export function usePlaceActions(onActivated) {
   const savePlace = (fields, replacedPlaceId) =>
     runOnce(async () => {
       closeSheet()
-      if (await attempt(storage.addPlace(fields, replacedPlaceId))) onActivated()
+      if (await attemptAction(storage.addPlace(fields, replacedPlaceId))) onActivated()
     })
 
   function addResult(result) {
@@ -48,15 +48,16 @@ export function usePlaceActions(onActivated) {
 
   function selectPlace(place) {
     async function activatePlace() {
-      if (await attempt(storage.activatePlace(place.id))) onActivated()
+      if (await attemptAction(storage.activatePlace(place.id))) onActivated()
     }
     if (isPlaceLocked(place, freePlace, access)) openPaywall('places', activatePlace)
     else activatePlace()
   }
 
   async function deletePlace(place) {
-    if (!(await attempt(storage.deletePlace(place.id)))) return
-    const undoDeletion = () => attempt(storage.restorePlace(place, place.id === activePlace.id))
+    if (!(await attemptAction(storage.deletePlace(place.id)))) return
+    const undoDeletion = () =>
+      attemptAction(storage.restorePlace(place, place.id === activePlace.id))
     setToast({
       message: t('places.deleted', { name: getShortPlaceName(place, t) }),
       action: { label: t('places.undo'), onPress: undoDeletion },
@@ -80,7 +81,7 @@ export function usePlaceActions(onActivated) {
 
     async renamePlace(place, text) {
       const changes = { name: normalizePlaceName(text) }
-      if (await attempt(storage.updatePlace(place.id, changes))) closeSheet()
+      if (await attemptAction(storage.updatePlace(place.id, changes))) closeSheet()
     },
 
     upgradeForPlace(fields) {

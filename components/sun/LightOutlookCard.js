@@ -22,7 +22,7 @@ export function LightOutlookCard({ onSelect }) {
   const [today] = days
   const range = { startMs: nowMs, endMs: getSpinEndMs(nowMs) }
   const entries = buildLightOutlook(days, range, useWeather().hours)
-  const shownEntries = entries.filter((entry) => access.lightOutlook || entry.startMs < today.endMs)
+  const shownEntries = entries.filter((entry) => access.lightOutlook || entry.date <= today.date)
 
   function selectEntry({ visible }) {
     glideToTime(Math.min(roundToMinute(getMidpointMs(visible)), maxMs))

@@ -1,6 +1,7 @@
 export default {
   symbols: {
     decimalSeparator: '.',
+    firstOfMonth: '1',
     am: 'AM',
     pm: 'PM',
     narrowAm: 'a',

@@ -1,6 +1,7 @@
 export default {
   symbols: {
     decimalSeparator: ',',
+    firstOfMonth: '1',
     am: 'a.m.',
     pm: 'p.m.',
     narrowAm: 'a',
@@ -52,10 +53,10 @@ export default {
     minutes: 'Minutos',
   },
   duration: {
-    hours: '{{hours}}h',
+    hours: '{{hours}}\u00a0h',
     minutes: '{{minutes}}\u00a0min',
-    hoursMinutes: '{{hours}}h {{minutes}}m',
-    minutesSeconds: '{{minutes}}m {{seconds}}s',
+    hoursMinutes: '{{hours}}\u00a0h\u00a0{{paddedMinutes}}',
+    minutesSeconds: '{{minutes}}\u00a0min {{seconds}}\u00a0s',
   },
   zone: {
     ahead: '{{duration}} más',

@@ -13,7 +13,7 @@ export default {
     },
     lockedTitle: 'Los próximos 5 días',
     lockedSubtitle: 'Elige el mejor amanecer o atardecer',
-    emptyTitle: 'Sin hora dorada en 5 días',
+    emptyTitle: 'Sin hora dorada en los próximos 5 días',
     emptySubtitle: 'El calendario muestra cuándo vuelve el sol bajo.',
   },
   moon: {

@@ -1,6 +1,7 @@
 export default {
   symbols: {
     decimalSeparator: ',',
+    firstOfMonth: '1er',
     am: 'AM',
     pm: 'PM',
     narrowAm: 'a',

@@ -1,7 +1,7 @@
 export default {
   legal: {
     privacy: {
-      title: 'Vie privée',
+      title: 'Confidentialité',
       sections: {
         device: {
           title: 'Sur votre téléphone',
@@ -9,7 +9,7 @@ export default {
         },
         location: {
           title: 'Votre position',
-          body: 'Avec votre accord, Daywheel lit votre position lorsqu’elle est ouverte, jamais en arrière-plan. Seule la dernière position est conservée, sans lien avec votre identité. Les heures du soleil et la recherche de lieux sont calculées sur le téléphone.',
+          body: 'Avec votre accord, Daywheel lit votre position lorsque l’application est ouverte, jamais en arrière-plan. Seule la dernière position est conservée, sans lien avec votre identité. Les heures du soleil et la recherche de lieux sont calculées sur le téléphone.',
         },
         forecasts: {
           title: 'Prévisions',

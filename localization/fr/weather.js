@@ -6,7 +6,7 @@ export default {
     unavailableMessage:
       'Les prévisions n’ont pas pu être chargées. Les heures du soleil n’en dépendent pas.',
     updated: 'Actualisé à {{time}}',
-    updatedOnDay: 'Actualisé {{day}} à {{time}}',
+    updatedOnDay: 'Actualisé\u00a0: {{day}} à {{time}}',
     credit: 'Données météo\u00a0: Open-Meteo.com',
     partial: 'Les prévisions ne couvrent qu’une partie de ce jour\u00a0: {{interval}}',
     temperature: 'Temp.',

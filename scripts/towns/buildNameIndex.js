@@ -2,7 +2,7 @@ import { scoreEntries, selectBestMatches } from '../../utils/towns/nameIndex'
 import { abbreviateSearchKey, createSearchKey } from '../../utils/towns/searchKey'
 import { encodeNameEntry } from '../../utils/towns/townFormat'
 
-const ALTERNATE_NAME_MIN_POPULATION = 100_000
+const ALTERNATE_NAME_MIN_POPULATION = 40_000
 const WORD_MATCH_MIN_POPULATION = 15_000
 const POLAR_LATITUDE_DEG = 63
 // A prefix of more entries than this gets precomputed results.
@@ -62,7 +62,7 @@ function precomputeCommonPrefixes(entries) {
 export function buildNameIndex(towns) {
   const entries = groupIntoEntries(
     towns.flatMap((town, townId) => {
-      const nameKeys = listKeys([town.name, town.asciiName])
+      const nameKeys = listKeys([town.name, town.asciiName, town.name.replace(/['’]/g, ' ')])
       const keys = new Set([...nameKeys, ...listKeys(listAliases(town))])
       return [...keys].map((key) => ({ key, townId, isAlias: !nameKeys.has(key) }))
     })

@@ -6,7 +6,7 @@ import { migrateDatabase } from './migrations'
  * queries join an open transaction, and an overlapping transaction rolls back the first.
  */
 export function createDatabase(openConnection) {
-  const enqueue = createSerialQueue()
+  const enqueueTask = createSerialQueue()
   let connection = null
   let isMigrated = false
 
@@ -22,7 +22,7 @@ export function createDatabase(openConnection) {
   return {
     /** Runs `operation(connection)` atomically and resolves to its result. */
     runTransaction: (operation) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         await prepareConnection()
         let result
         await connection.withTransactionAsync(async () => {

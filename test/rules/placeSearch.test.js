@@ -28,6 +28,12 @@ test.each([
   ['Hallstatt', 'Hallstatt', 'Upper Austria'],
   ['Kiritimati', 'Kiritimati', 'Line Islands'],
   ['hanoi', 'Hanoi', 'Hanoi'],
+  ['Geneva', 'Genève', 'Geneva'],
+  ['Victoria BC', 'Victoria', 'British Columbia'],
+  ['München, Bayern', 'Munich', 'Bavaria'],
+  ['San Francisco, CA 94103', 'San Francisco', 'California'],
+  ['coeur d alene', "Coeur d'Alene", 'Idaho'],
+  ['Sienne', 'Siena', 'Tuscany'],
   ['par', 'Paris', 'Île-de-France'],
   ['san fr', 'San Francisco', 'California'],
 ])('"%s" finds %s, %s first', async (query, name, region) => {

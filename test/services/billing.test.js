@@ -43,6 +43,7 @@ describe('on iOS', () => {
     ['getOffer', { getOffer: null }, 'storeUnavailable'],
     ['purchase', { purchase: 'cancelled' }, 'purchaseCancelled'],
     ['purchase', { purchase: 'pending' }, 'purchasePending'],
+    ['purchase', { purchase: 'purchased', getStatus: { state: 'unconfirmed' } }, 'purchasePending'],
     ['restore', { syncPurchases: false }, 'purchaseCancelled'],
   ])('%s with the native result %j rejects as %s', async (methodName, results, code) => {
     await expect(createBilling(results)[methodName](PRODUCT_ID)).rejects.toMatchObject({ code })

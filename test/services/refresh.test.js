@@ -83,3 +83,29 @@ test('a slow check does not undo a purchase made meanwhile', async () => {
 
   expect(storage.getState().entitlement.active).toBe(true)
 })
+
+test('a stalled refresh cannot bring back alerts that were turned off meanwhile', async () => {
+  const { refresh, notifier, storage } = await createServicesWithAlerts()
+  const stalledCall = createDeferred()
+  jest.spyOn(notifier, 'configureChannel').mockReturnValueOnce(stalledCall.promise)
+  refresh.rebuildOutputs()
+  await jest.advanceTimersByTimeAsync(60_000)
+  await storage.updateNotificationPreference('sunset', { enabled: false })
+  await refresh.rebuildOutputs()
+
+  stalledCall.resolve()
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(await notifier.listPending()).toEqual([])
+})
+
+test('of two overlapping checks, a later "inactive" counts', async () => {
+  const { refresh, billing, storage } = await createTestServices({ billing: 'subscribed' })
+  await refresh.refreshEntitlement()
+  const results = [await billing.getEntitlement(), createInactiveEntitlement(Date.now())]
+  billing.getEntitlement = async () => results.shift()
+
+  await Promise.all([refresh.refreshEntitlement(), refresh.refreshEntitlement()])
+
+  expect(storage.getState().entitlement.active).toBe(false)
+})

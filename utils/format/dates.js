@@ -10,7 +10,7 @@ export function formatDate(date, style, locale) {
   const { year, month, day, weekday } = parseDate(date)
   return locale.t(`date.styles.${style}`, {
     year,
-    day,
+    day: day === 1 ? locale.symbols.firstOfMonth : day,
     month: locale.monthNames[month - 1],
     shortMonth: locale.shortMonthNames[month - 1],
     weekday: locale.weekdayNames[weekday - 1],

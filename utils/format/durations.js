@@ -1,6 +1,5 @@
+import { MINUTES_PER_DAY } from '../../astronomy/time'
 import { formatSign, padTwoDigits } from './numbers'
-
-const MINUTES_PER_DAY = 1440
 
 function splitMinutes(minuteCount) {
   const minutes = minuteCount % 60

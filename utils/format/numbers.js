@@ -1,6 +1,7 @@
 export const MISSING_VALUE = '—'
-export const MINUS_SIGN = '−'
 export const NO_BREAK_SPACE = '\u00a0'
+
+const MINUS_SIGN = '−'
 
 /** Uses a typographic minus, and never prints a negative zero. */
 export function formatNumber(value, fractionDigits, { symbols }) {

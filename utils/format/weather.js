@@ -2,19 +2,19 @@
 import { formatNumber, MISSING_VALUE } from './numbers'
 
 const MM_PER_INCH = 25.4
-const MPH_PER_MS = 2.236936
+const MPH_PER_MPS = 2.236936
 const MISSING_QUANTITY = { value: MISSING_VALUE, unit: '' }
 
 /** The Beaufort scale, with adjacent forces that share an everyday name merged. */
 const WIND_CLASSES = [
-  { name: 'calm', limitMs: 0.5 },
-  { name: 'light', limitMs: 3.4 },
-  { name: 'gentle', limitMs: 5.5 },
-  { name: 'moderate', limitMs: 8 },
-  { name: 'fresh', limitMs: 10.8 },
-  { name: 'strong', limitMs: 17.2 },
-  { name: 'gale', limitMs: 24.5 },
-  { name: 'storm', limitMs: Infinity },
+  { name: 'calm', limitMps: 0.5 },
+  { name: 'light', limitMps: 3.4 },
+  { name: 'gentle', limitMps: 5.5 },
+  { name: 'moderate', limitMps: 8 },
+  { name: 'fresh', limitMps: 10.8 },
+  { name: 'strong', limitMps: 17.2 },
+  { name: 'gale', limitMps: 24.5 },
+  { name: 'storm', limitMps: Infinity },
 ]
 
 export function formatTemperature(temperatureC, units, locale) {
@@ -34,16 +34,16 @@ export function describePrecipitation(amountMm, units, locale) {
   return { value, unit: locale.t('units.inches') }
 }
 
-export function describeWindSpeed(speedMs, units, locale) {
-  if (speedMs === null) return MISSING_QUANTITY
+export function describeWindSpeed(speedMps, units, locale) {
+  if (speedMps === null) return MISSING_QUANTITY
   return units === 'metric'
-    ? { value: formatNumber(speedMs, speedMs < 10 ? 1 : 0, locale), unit: locale.t('units.ms') }
-    : { value: formatNumber(speedMs * MPH_PER_MS, 0, locale), unit: locale.t('units.mph') }
+    ? { value: formatNumber(speedMps, speedMps < 10 ? 1 : 0, locale), unit: locale.t('units.ms') }
+    : { value: formatNumber(speedMps * MPH_PER_MPS, 0, locale), unit: locale.t('units.mph') }
 }
 
-export function formatWindClass(speedMs, { t }) {
-  if (speedMs === null) return MISSING_VALUE
-  return t(`weather.windClasses.${WIND_CLASSES.find(({ limitMs }) => speedMs < limitMs).name}`)
+export function formatWindClass(speedMps, { t }) {
+  if (speedMps === null) return MISSING_VALUE
+  return t(`weather.windClasses.${WIND_CLASSES.find(({ limitMps }) => speedMps < limitMps).name}`)
 }
 
 export function describePercentage(percentage) {

@@ -1,11 +1,11 @@
 import { decodeNameEntry } from './townFormat'
 
-export const MAX_RESULT_COUNT = 20
+const MAX_RESULT_COUNT = 20
 
 // A match's cost is the town's population rank, scaled by these factors. Lower is better.
 const RANK_OFFSET = 50
 const EXACT_MATCH_GAIN_PER_LETTER = 4
-const EXACT_ALIAS_PENALTY = 8
+const EXACT_ALIAS_PENALTY = 4
 const PARTIAL_ALIAS_PENALTY = 500
 
 /** Index of the page on which the lines that start with `prefix` begin. */
@@ -20,7 +20,7 @@ function findFirstPageIndex(namePages, prefix) {
   return low
 }
 
-export function scanEntries(namePages, prefix) {
+function scanEntries(namePages, prefix) {
   const lines = []
   let pageIndex = findFirstPageIndex(namePages, prefix)
   do {

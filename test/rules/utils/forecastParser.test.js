@@ -17,6 +17,13 @@ test('the last hour has no rain or UV, which would come from the row after it', 
   expect(parseForecast(createBody()).at(-1)).toMatchObject({ precipitationMm: null, uvIndex: null })
 })
 
+test('a body of nothing but nulls is refused', () => {
+  const body = createBody()
+  for (const [name, values] of Object.entries(body.hourly)) if (name !== 'time') values.fill(null)
+
+  expect(() => parseForecast(body)).toThrow(INVALID_FORECAST)
+})
+
 test('local time labels are refused', () => {
   const body = createBody()
   body.hourly.time = body.hourly.time.map(() => '2027-04-09T14:00')

@@ -41,3 +41,9 @@ test('every bearing in the range has a match, also where the azimuth moves degre
 test('this morning’s sunrise is not offered', () => {
   expect(listEventBearings(NEW_YORK, 'sunrise', NOW_MS)[0].date).toBe('2027-01-09')
 })
+
+test('just after its yearly sunset, the South Pole still has the next one', () => {
+  const pole = { latitude: -90, longitude: 0, timeZone: 'Antarctica/McMurdo' }
+
+  expect(listEventBearings(pole, 'sunset', Date.parse('2027-03-22T23:05Z'))).toHaveLength(1)
+})

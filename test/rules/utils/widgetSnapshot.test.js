@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../../../astronomy/time'
 import { findWidgetContent } from '../../../utils/widgetSnapshot'
+import { REYKJAVIK, TROMSO } from '../../support/places'
 import { buildTestSnapshot, SNAPSHOT_NOW_MS, WIDGET_STATES } from '../../support/widgetSnapshots'
 
 const { snapshot } = WIDGET_STATES.day
@@ -74,6 +75,21 @@ test('polar day shows the date of the next sunset', () => {
     eventValue: '25 Aug',
     dayLengthDetail: 'Sun up all day',
   })
+})
+
+test('on the last day of polar night, tomorrow’s sunrise is shown as a date', () => {
+  const { periods } = buildTestSnapshot({ place: TROMSO, nowMs: Date.parse('2027-01-14T08:00Z') })
+
+  expect(periods[0].text.eventValue).toBe('15 Jan')
+})
+
+test('a golden hour that began yesterday counts its day offset from today', () => {
+  const { periods } = buildTestSnapshot({
+    place: REYKJAVIK,
+    nowMs: Date.parse('2027-06-22T02:00Z'),
+  })
+
+  expect(periods[0].text.goldenHour).toMatch(/^Golden 22:07\s−1 to 04:52$/)
 })
 
 test('times follow a 12-hour clock', () => {
