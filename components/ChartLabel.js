@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text } from 'react-native-svg'
 import { FONTS } from '../theme/tokens'
 
@@ -5,7 +6,7 @@ import { FONTS } from '../theme/tokens'
 const BASELINE_SHIFT = 0.35
 
 /** SVG text centered on (`x`, `y`). */
-export function ChartLabel({ x, y, size = 11, fill, children }) {
+export const ChartLabel = memo(function ChartLabel({ x, y, size = 11, fill, children }) {
   return (
     <Text
       x={x}
@@ -18,4 +19,4 @@ export function ChartLabel({ x, y, size = 11, fill, children }) {
       {children}
     </Text>
   )
-}
+})

@@ -14,12 +14,7 @@ export function HeroMessage({ scene, icon, title, message }) {
         <LogoDial size={size} scene={scene}>
           {icon && <Icon name={icon} size={size / 4} />}
         </LogoDial>
-        <Text
-          variant='heading'
-          role='heading'
-          className='mt-6 text-center'
-          style={{ fontSize: 24 }}
-        >
+        <Text variant='heading' role='heading' className='mt-6 text-center' size={24}>
           {title}
         </Text>
         <Text color='skyMuted' className='text-center'>

@@ -1,9 +1,10 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTheme } from '../contexts/ThemeContext'
 import { addAlpha } from '../theme/color'
 import { Icon } from './Icon'
 
-export function IconTile({ name, color = 'muted', size = 32 }) {
+export const IconTile = memo(function IconTile({ name, color = 'muted', size = 32 }) {
   const { colors } = useTheme()
   return (
     <View
@@ -18,4 +19,4 @@ export function IconTile({ name, color = 'muted', size = 32 }) {
       <Icon name={name} size={size * 0.56} color={color} />
     </View>
   )
-}
+})

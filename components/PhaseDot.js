@@ -1,7 +1,8 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useTheme } from '../contexts/ThemeContext'
 
-export function PhaseDot({ phase }) {
+export const PhaseDot = memo(function PhaseDot({ phase }) {
   const { colors } = useTheme()
   return (
     <View
@@ -9,4 +10,4 @@ export function PhaseDot({ phase }) {
       style={{ backgroundColor: colors[phase], borderColor: colors.track }}
     />
   )
-}
+})

@@ -1,9 +1,16 @@
+import { memo } from 'react'
 import { Text } from './Text'
 
 const UNIT_STYLE = { letterSpacing: 0 }
 
 /** A large value followed by a small unit. */
-export function Quantity({ value, unit, variant = 'value', unitColor = 'text', ...props }) {
+export const Quantity = memo(function Quantity({
+  value,
+  unit,
+  variant = 'value',
+  unitColor = 'text',
+  ...props
+}) {
   return (
     <Text variant={variant} {...props}>
       {value}
@@ -14,4 +21,4 @@ export function Quantity({ value, unit, variant = 'value', unitColor = 'text', .
       ) : null}
     </Text>
   )
-}
+})

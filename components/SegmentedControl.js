@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native'
 import { Text } from './Text'
 
-/** `options` is { value, label }[]. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/** `options` is { value, label }[]. In a row it must be `isInline`, or Yoga gives it every point. */
+export function SegmentedControl({ label, options, value, onChange, isInline = false }) {
   return (
     <View
       role='radiogroup'
@@ -18,7 +18,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className='grow py-[3px] active:opacity-60'
+            className={`py-[3px] active:opacity-60 ${isInline ? '' : 'grow'}`}
           >
             <View
               className={`min-h-[38px] items-center justify-center rounded-[11px] px-3 ${isSelected ? 'bg-text' : ''}`}

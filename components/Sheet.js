@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,6 +11,8 @@ import { ToastHost } from './ToastHost'
 
 /** The modal window around a Sheet, shown while it is mounted and its screen has focus. */
 export function SheetWindow({ onClose, children }) {
+  // On Android, autoFocus opens no keyboard before the window is shown.
+  const [isShown, setIsShown] = useState(false)
   return (
     <Modal
       transparent
@@ -17,12 +20,13 @@ export function SheetWindow({ onClose, children }) {
       navigationBarTranslucent
       visible={useIsFocused()}
       animationType={useReducedMotion() ? 'none' : 'fade'}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <ThemeVariables>
         <View className='flex-1 bg-scrim'>
           <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }}>
-            {children}
+            {isShown && children}
           </KeyboardAvoidingView>
           <ToastHost edge='top' />
         </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text as NativeText, StyleSheet } from 'react-native'
 import { useTheme } from '../contexts/ThemeContext'
 import { FONTS } from '../theme/tokens'
@@ -28,15 +29,22 @@ const VARIANTS = StyleSheet.create({
 const MUTED_VARIANTS = ['secondary', 'caption', 'label']
 const LARGE_VARIANTS = ['display', 'clock', 'title', 'heading', 'value']
 
-/** `color` is a theme token. Large type grows less with the system's text size than small type. */
-export function Text({ variant = 'body', color, style, ...props }) {
+/**
+ * `color` is a theme token, and `size` replaces the variant's font size. Large type grows less
+ * with the system's text size than small type.
+ */
+export const Text = memo(function Text({ variant = 'body', color, size, style, ...props }) {
   const { colors } = useTheme()
   const token = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'text')
   return (
     <NativeText
       maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.35 : 2}
-      style={[VARIANTS[variant], { color: colors[token] }, style]}
+      style={[
+        VARIANTS[variant],
+        { color: colors[token], fontSize: size ?? VARIANTS[variant].fontSize },
+        style,
+      ]}
       {...props}
     />
   )
-}
+})

@@ -2,7 +2,6 @@ import { EntitlementProvider } from './EntitlementContext'
 import { NotificationsProvider } from './NotificationsContext'
 import { PlacesProvider } from './PlacesContext'
 import { SettingsProvider } from './SettingsContext'
-import { ThemeProvider } from './ThemeContext'
 import { ToastProvider } from './ToastContext'
 import { WeatherProvider } from './WeatherContext'
 
@@ -12,13 +11,11 @@ export function StateProviders({ children }) {
     <ToastProvider>
       <EntitlementProvider>
         <SettingsProvider>
-          <ThemeProvider>
-            <PlacesProvider>
-              <WeatherProvider>
-                <NotificationsProvider>{children}</NotificationsProvider>
-              </WeatherProvider>
-            </PlacesProvider>
-          </ThemeProvider>
+          <PlacesProvider>
+            <WeatherProvider>
+              <NotificationsProvider>{children}</NotificationsProvider>
+            </WeatherProvider>
+          </PlacesProvider>
         </SettingsProvider>
       </EntitlementProvider>
     </ToastProvider>

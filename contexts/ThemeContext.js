@@ -1,17 +1,11 @@
 import { createContext, use } from 'react'
-import { DEFAULT_THEME, getTheme } from '../theme/themes'
-import { useSettings } from './SettingsContext'
+import { DEFAULT_THEME } from '../theme/themes'
 
 // The launch and error screens render outside the provider, in the default theme.
 const ThemeContext = createContext(DEFAULT_THEME)
 
-export function ThemeProvider({ children }) {
-  const { themeId } = useSettings()
-  return <ThemeContext value={getTheme(themeId)}>{children}</ThemeContext>
-}
-
-/** Previews `theme` in components that read `useTheme`. Class names keep the app's theme. */
-export function ThemeOverride({ theme, children }) {
+/** Sets the theme of `useTheme`. Class names follow the nearest ThemeVariables instead. */
+export function ThemeProvider({ theme, children }) {
   return <ThemeContext value={theme}>{children}</ThemeContext>
 }
 

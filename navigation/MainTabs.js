@@ -1,4 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
+import { ThemeProvider, useTheme } from '../contexts/ThemeContext'
 import { CalendarScreen } from '../screens/CalendarScreen'
 import { PlacesScreen } from '../screens/PlacesScreen'
 import { SettingsScreen } from '../screens/SettingsScreen'
@@ -7,14 +10,23 @@ import { TabBar } from './TabBar'
 
 const Tabs = createBottomTabNavigator()
 
+/** A hidden tab takes a new theme when it is next shown. */
+function FocusedTheme({ children }) {
+  const theme = useTheme()
+  const [shownTheme, setShownTheme] = useState(theme)
+  if (useIsFocused() && shownTheme !== theme) setShownTheme(theme)
+  return <ThemeProvider theme={shownTheme}>{children}</ThemeProvider>
+}
+
 export function MainTabs() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <FocusedTheme>{children}</FocusedTheme>}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name='Sun' component={SunScreen} />
-      <Tabs.Screen name='Calendar' component={CalendarScreen} options={{ freezeOnBlur: true }} />
+      <Tabs.Screen name='Calendar' component={CalendarScreen} />
       <Tabs.Screen name='Places' component={PlacesScreen} />
       <Tabs.Screen name='Settings' component={SettingsScreen} />
     </Tabs.Navigator>

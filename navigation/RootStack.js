@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useAccess } from '../contexts/EntitlementContext'
 import { usePlaces } from '../contexts/PlacesContext'
@@ -15,7 +15,7 @@ import { MainTabs } from './MainTabs'
 const Stack = createNativeStackNavigator()
 
 /** A paid screen exists only with access to it, so a lapse also closes it. */
-export function RootStack() {
+export const RootStack = memo(function RootStack() {
   const { onboardingCompleted } = useSettings()
   const { activePlace } = usePlaces()
   const access = useAccess()
@@ -23,6 +23,8 @@ export function RootStack() {
   const [isFirstLaunch] = useState(!onboardingCompleted)
   const getOptions = (animation) => ({
     headerShown: false,
+    // On iOS 26, a back swipe from anywhere would compete with the compass ring.
+    fullScreenGestureEnabled: false,
     animation: isMotionReduced ? 'none' : animation,
   })
 
@@ -53,4 +55,4 @@ export function RootStack() {
       )}
     </Stack.Navigator>
   )
-}
+})

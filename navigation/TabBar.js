@@ -1,9 +1,12 @@
-import { Pressable, View } from 'react-native'
+import { Platform, Pressable, View } from 'react-native'
 import { Icon } from '../components/Icon'
 import { Text } from '../components/Text'
 import { useLocale } from '../contexts/LocaleContext'
 
 const ICONS = { Sun: 'sunny', Calendar: 'calendar', Places: 'location', Settings: 'settings' }
+
+// iOS has no trait for a tab.
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' })
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useLocale()
@@ -19,7 +22,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Pressable
             key={name}
-            role='tab'
+            role={TAB_ROLE}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
@@ -34,12 +37,7 @@ export function TabBar({ state, navigation, insets }) {
                 color={color}
               />
             </View>
-            <Text
-              variant='control'
-              color={color}
-              maxFontSizeMultiplier={1.3}
-              style={{ fontSize: 11 }}
-            >
+            <Text variant='control' color={color} maxFontSizeMultiplier={1.3} size={11}>
               {t(`tabs.${name}`)}
             </Text>
           </Pressable>

@@ -1,10 +1,9 @@
-import { DateTime } from 'luxon'
-import { HOUR_MS } from '../astronomy/time'
+import { DAY_MS } from '../astronomy/time'
 import { createRange } from './collections'
 import { getDaylightBand } from './daylightBands'
 import { formatDate } from './format/dates'
 import { formatDuration } from './format/durations'
-import { MISSING_VALUE } from './format/numbers'
+import { MISSING_VALUE, padTwoDigits } from './format/numbers'
 import { capitalizeText, joinDetails, joinLabel } from './format/text'
 import { formatCompactTime, formatDayOffset, formatEventTime } from './format/times'
 import { formatClockChange, formatZoneLabel } from './format/zones'
@@ -34,8 +33,8 @@ export function isDateInCalendar(date, today) {
 }
 
 function listMonthDates({ year, month }) {
-  const firstDay = DateTime.utc(year, month, { locale: 'en' })
-  return listDates(firstDay.toISODate(), firstDay.daysInMonth)
+  const dayCount = (Date.UTC(year, month) - Date.UTC(year, month - 1)) / DAY_MS
+  return listDates(`${year}-${padTwoDigits(month)}-01`, dayCount)
 }
 
 function formatMonthChange(changeSec, polarState, locale) {
@@ -55,7 +54,7 @@ function describeCellEvent(timeMs, day, locale) {
 
 /** The day-length bar as fractions of the track, moved inward where daylight passes midnight. */
 function measureBar(sunDay, timeZone) {
-  const length = (sunDay.dayLengthSec * 1000) / (24 * HOUR_MS)
+  const length = (sunDay.dayLengthSec * 1000) / DAY_MS
   const start = getDaylightBand(sunDay, timeZone).startHours / 24
   return { length, start: Math.min(1 - length, Math.max(0, start)) }
 }

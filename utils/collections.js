@@ -3,6 +3,17 @@ export function createRange(count) {
   return Array.from({ length: count }, (_, index) => index)
 }
 
+/** A Map from each `getKey(item)` to its items, in order of first appearance. */
+export function groupItems(items, getKey) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = getKey(item)
+    if (!groups.has(key)) groups.set(key, [])
+    groups.get(key).push(item)
+  }
+  return groups
+}
+
 /** The first item with the lowest `getValue(item)`, or null when `items` is empty. */
 export function findMinimum(items, getValue) {
   let minimumItem = null

@@ -13,6 +13,7 @@ export const RINGS = {
   phase: { inner: 128, outer: 154 },
   narrowPhase: { inner: 138, outer: 154 },
   temperature: { inner: 114, outer: 133 },
+  temperatureEdge: { inner: 114, outer: 117 },
   precipitation: { inner: 92, outer: 111 },
   wind: { inner: 73, outer: 90 },
   humidity: { inner: 63, outer: 69 },

@@ -1,3 +1,4 @@
+import { groupItems } from './collections'
 import { buildSectorPath, extendArc, getDialPoint, getMiddleRadius } from './dialGeometry'
 
 const OUTER_RADIUS = 41
@@ -28,9 +29,10 @@ function buildSunMarkup({ id, colors, isSunUp, radius }) {
  */
 export function buildMiniDialSvg({ id, arcs, sunAngleDeg, isSunUp, colors, variant }) {
   const { ring, sunRadius } = VARIANTS[variant]
-  const sectors = arcs.map(
-    (arc) => `<path d="${buildSectorPath(extendArc(arc), ring)}" fill="${colors[arc.phase]}"/>`
-  )
+  const sectors = [...groupItems(arcs, ({ phase }) => phase)].map(([phase, group]) => {
+    const path = group.map((arc) => buildSectorPath(extendArc(arc), ring)).join('')
+    return `<path d="${path}" fill="${colors[phase]}"/>`
+  })
   const { x, y } = getDialPoint(sunAngleDeg, getMiddleRadius(ring))
   return (
     '<svg xmlns="http://www.w3.org/2000/svg" viewBox="-50 -50 100 100">' +

@@ -1,9 +1,10 @@
 import { HOUR_MS } from '../astronomy/time'
-import { createRange, splitIntoRuns } from './collections'
+import { createRange, groupItems, splitIntoRuns } from './collections'
 import {
   buildArcPath,
   buildSectorPath,
   convertIntervalToArc,
+  extendArc,
   formatDialPoint,
   getDialAngle,
   RINGS,
@@ -71,6 +72,26 @@ function buildWindPaths(day, segments) {
   }
 }
 
+/** Hours of the same whole degree share a path, which keeps the number of SVG nodes small. */
+function buildTemperatureBands(segments) {
+  const groups = groupItems(segments, ({ temperatureC }) => Math.round(temperatureC))
+  return [...groups].map(([temperatureC, group]) => ({
+    temperatureC,
+    areaPath: group.map(({ arc }) => buildSectorPath(arc, RINGS.temperature)).join(''),
+    edgePath: group
+      .map(({ arc }) => buildSectorPath(extendArc(arc), RINGS.temperatureEdge))
+      .join(''),
+  }))
+}
+
+function buildHumidityBands(segments) {
+  const groups = groupItems(segments, ({ humidity }) => Math.round(humidity / 10) / 10)
+  return [...groups].map(([fraction, group]) => ({
+    opacity: 0.1 + 0.9 * fraction ** 2,
+    path: group.map(({ arc }) => buildSectorPath(insetArc(arc), RINGS.humidity)).join(''),
+  }))
+}
+
 function listTemperatureLabels(day, hours) {
   return listClockHours(day.date, day.timeZone)
     .filter(({ hour }) => hour % TEMPERATURE_LABEL_STEP_HOURS === 0)
@@ -89,13 +110,10 @@ export function buildWeatherRings(day, hours) {
   }))
   const listKnown = (field) => segments.filter((segment) => segment[field] !== null)
   return {
-    temperatureSegments: listKnown('temperatureC'),
+    temperatureBands: buildTemperatureBands(listKnown('temperatureC')),
     temperatureLabels: listTemperatureLabels(day, hours),
     precipitation: buildPrecipitationPaths(listKnown('precipitationMm')),
     wind: buildWindPaths(day, listKnown('windSpeedMs')),
-    humiditySegments: listKnown('humidity').map(({ arc, humidity }) => ({
-      path: buildSectorPath(insetArc(arc), RINGS.humidity),
-      opacity: 0.1 + 0.9 * (humidity / 100) ** 2,
-    })),
+    humidityBands: buildHumidityBands(listKnown('humidity')),
   }
 }

@@ -25,7 +25,7 @@ export function CalendarHeader({ place, paging }) {
           role='heading'
           allowFontScaling={false}
           className='flex-1'
-          style={{ fontSize }}
+          size={fontSize}
         >
           {name}
           <Text

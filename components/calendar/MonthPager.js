@@ -60,7 +60,7 @@ export function MonthPager({ paging, renderMonth }) {
     })
 
   // A new neighbour mounts in a deferred render, so it does not delay the page turn.
-  const settledIndex = useDeferredValue(monthIndex)
+  const settledIndex = useDeferredValue(monthIndex, Infinity)
   const mountedIndexes = [...new Set([minIndex, monthIndex, maxIndex])].filter(
     (index) => index === monthIndex || Math.abs(index - settledIndex) <= 1
   )

@@ -36,7 +36,7 @@ function HourAxis() {
   return (
     <View aria-hidden className='w-7 justify-around py-3.5' style={{ height: PLOT_HEIGHT }}>
       {[6, 12, 18].map((hour) => (
-        <Text key={hour} variant='caption' allowFontScaling={false} style={{ fontSize: 11 }}>
+        <Text key={hour} variant='caption' allowFontScaling={false} size={11}>
           {formatHour(hour, locale)}
         </Text>
       ))}

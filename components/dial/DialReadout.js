@@ -26,7 +26,8 @@ export function DialReadout({ scale, hasRings, goldenHourEnabled, onStep }) {
   const valueText = joinLabel(formatQuantity(time), dateText, phaseName, nextEvent)
   const getSizeProps = (name) => ({
     allowFontScaling: false,
-    style: { fontSize: (hasRings ? RING_SIZES : PLAIN_SIZES)[name] * scale, textAlign: 'center' },
+    size: (hasRings ? RING_SIZES : PLAIN_SIZES)[name] * scale,
+    className: 'text-center',
   })
 
   return (

@@ -4,26 +4,26 @@ import { useLocale } from '../../contexts/LocaleContext'
 import { useSelectedDay } from '../../contexts/SelectionContext'
 import { useTheme } from '../../contexts/ThemeContext'
 import { getTemperatureColor } from '../../theme/temperatureScale'
-import { buildSectorPath, extendArc, getDialPoint, RINGS } from '../../utils/dialGeometry'
+import { getDialPoint, RINGS } from '../../utils/dialGeometry'
 import { formatTemperature } from '../../utils/format/weather'
 import { buildWeatherRings } from '../../utils/weatherRings'
 import { ChartLabel } from '../ChartLabel'
 import { DialCanvas } from './DialCanvas'
 
-const TEMPERATURE_EDGE = { inner: RINGS.temperature.inner, outer: RINGS.temperature.inner + 3 }
 const TEMPERATURE_LABEL_RADIUS = 126
 
-function TemperatureRing({ segments, labels, units }) {
+function TemperatureRing({ bands, labels, units }) {
   const { colors } = useTheme()
   const locale = useLocale()
   return (
     <G testID='ring-temperature'>
-      {segments.map(({ arc, temperatureC }, index) => (
-        <G key={index} fill={getTemperatureColor(colors, temperatureC)}>
-          <Path d={buildSectorPath(arc, RINGS.temperature)} fillOpacity={0.22} />
-          <Path d={buildSectorPath(extendArc(arc), TEMPERATURE_EDGE)} />
-        </G>
-      ))}
+      {bands.flatMap(({ temperatureC, areaPath, edgePath }, index) => {
+        const fill = getTemperatureColor(colors, temperatureC)
+        return [
+          <Path key={`area-${index}`} d={areaPath} fill={fill} fillOpacity={0.22} />,
+          <Path key={`edge-${index}`} d={edgePath} fill={fill} />,
+        ]
+      })}
       {labels.map(({ angleDeg, temperatureC }, index) => {
         const text = formatTemperature(temperatureC, units, locale)
         return (
@@ -48,7 +48,7 @@ export const WeatherRings = memo(function WeatherRings({ hours, units }) {
     <DialCanvas>
       <Circle r={RINGS.narrowPhase.inner} fill={colors.skyShade} />
       <TemperatureRing
-        segments={rings.temperatureSegments}
+        bands={rings.temperatureBands}
         labels={rings.temperatureLabels}
         units={units}
       />
@@ -66,7 +66,7 @@ export const WeatherRings = memo(function WeatherRings({ hours, units }) {
         <Path d={rings.wind.linePath} fill='none' stroke={colors.wind} strokeWidth={1.4} />
       </G>
       <G testID='ring-humidity' fill={colors.humidity}>
-        {rings.humiditySegments.map(({ path, opacity }, index) => (
+        {rings.humidityBands.map(({ path, opacity }, index) => (
           <Path key={index} d={path} fillOpacity={opacity} />
         ))}
       </G>

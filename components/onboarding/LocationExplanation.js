@@ -19,7 +19,7 @@ export function LocationExplanation() {
   return (
     <View className={isNarrow ? 'gap-2.5' : 'gap-3.5'}>
       <LogoDial scene='morning' size={size}>
-        <Text variant='value' allowFontScaling={false} style={{ fontSize: size / 10 }}>
+        <Text variant='value' allowFontScaling={false} size={size / 10}>
           {t('common.appName')}
         </Text>
       </LogoDial>

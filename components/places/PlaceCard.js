@@ -33,7 +33,7 @@ export function PlaceCard({ place, isActive, isLocked, ...props }) {
   const lockedText = locale.t('common.locked')
   const time = (
     <View className={isLargeText ? '' : 'items-end'}>
-      <Quantity {...summary.time} variant='clock' style={isNarrow && { fontSize: 22 }} />
+      <Quantity {...summary.time} variant='clock' size={isNarrow ? 22 : null} />
       {summary.zoneDifference && (
         <Text variant='caption' color='skyMuted'>
           {summary.zoneDifference}

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useLocale } from '../../contexts/LocaleContext'
@@ -11,7 +12,7 @@ export const PLACE_ACTIONS = [
 ]
 
 /** `onAction(name, place)` receives "select", "menu", "rename" or "delete". */
-export function PlaceRow({ place, onAction, ...props }) {
+export const PlaceRow = memo(function PlaceRow({ place, onAction, ...props }) {
   const { t } = useLocale()
 
   // Screen readers reach these through the card's accessibility actions.
@@ -52,4 +53,4 @@ export function PlaceRow({ place, onAction, ...props }) {
       />
     </Swipeable>
   )
-}
+})

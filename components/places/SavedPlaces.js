@@ -30,9 +30,10 @@ export function SavedPlaces({ onAction, onLocated }) {
     <FlatList
       data={places}
       renderItem={renderPlace}
-      initialNumToRender={6}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={16}
+      windowSize={3}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}

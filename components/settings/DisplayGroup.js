@@ -17,6 +17,7 @@ export function DisplayGroup() {
       label={t('settings.units')}
       options={['metric', 'imperial'].map((value) => ({ value, label: t(`settings.${value}`) }))}
       value={units}
+      isInline={!isStacked}
       onChange={(value) => updateSettings({ units: value })}
     />
   )

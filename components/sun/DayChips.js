@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Pressable, View } from 'react-native'
 import { useNowMs } from '../../contexts/ClockContext'
 import { useAccess } from '../../contexts/EntitlementContext'
@@ -18,17 +19,16 @@ const PILL_CLASS = 'min-h-9 items-center justify-center rounded-full'
 function ChipText({ color, children }) {
   const { isNarrow } = useScreenMetrics()
   return (
-    <Text variant='control' color={color} style={isNarrow && { fontSize: 12.5 }}>
+    <Text variant='control' color={color} size={isNarrow ? 12.5 : null}>
       {children}
     </Text>
   )
 }
 
-function DayChip({ day, isToday }) {
+const DayChip = memo(function DayChip({ day, isToday, isSelected }) {
   const locale = useLocale()
   const { glideToDay } = useSpin()
   const { runWithAccess } = usePaywall()
-  const isSelected = useSelectedDay() === day
   const isLocked = !useAccess().futureDays && !isToday
   const selectDay = () => glideToDay(day)
   const name = isToday ? locale.t('date.today') : formatDate(day.date, 'long', locale)
@@ -54,9 +54,9 @@ function DayChip({ day, isToday }) {
       </View>
     </Pressable>
   )
-}
+})
 
-function NowButton() {
+const NowButton = memo(function NowButton() {
   const { t } = useLocale()
   const { glideToNow } = useSpin()
   const isSpun = useIsSpun()
@@ -74,16 +74,17 @@ function NowButton() {
       </View>
     </SpringPressable>
   )
-}
+})
 
 export function DayChips() {
   const endMs = getSpinEndMs(useNowMs())
   const days = useSpin().days.filter(({ startMs }) => startMs <= endMs)
+  const selectedDay = useSelectedDay()
   const { isLargeText } = useScreenMetrics()
   return (
     <View className={`flex-row px-4 pb-2 pt-1 ${isLargeText ? 'flex-wrap gap-x-4' : ''}`}>
       {days.map((day, index) => (
-        <DayChip key={day.date} day={day} isToday={index === 0} />
+        <DayChip key={day.date} day={day} isToday={index === 0} isSelected={day === selectedDay} />
       ))}
       <NowButton />
     </View>

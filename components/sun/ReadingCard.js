@@ -12,6 +12,7 @@ import { Text } from '../Text'
  */
 export const ReadingCard = memo(function ReadingCard(props) {
   const { label, value, unit, detail, source, Graphic, graphicValue, width, isNarrow } = props
+  const size = isNarrow ? 30 : 44
   const detailVariant = isNarrow ? 'caption' : 'secondary'
   return (
     <View
@@ -20,8 +21,11 @@ export const ReadingCard = memo(function ReadingCard(props) {
       className={`${CARD_CLASS} py-[13px] pr-2 ${isNarrow ? 'pl-3' : 'pl-4'}`}
       style={{ width }}
     >
-      <View className={`absolute ${isNarrow ? 'right-2 top-6' : 'right-3 top-3.5'}`}>
-        <Graphic value={graphicValue} size={isNarrow ? 30 : 44} />
+      <View
+        className={`absolute ${isNarrow ? 'right-2 top-6' : 'right-3 top-3.5'}`}
+        style={{ width: size, height: size }}
+      >
+        <Graphic value={graphicValue} size={size} />
       </View>
       <Text variant='label'>{label}</Text>
       <Quantity value={value} unit={unit} />

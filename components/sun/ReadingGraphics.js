@@ -1,9 +1,10 @@
 import { memo } from 'react'
-import Svg, { Circle, Line, Rect } from 'react-native-svg'
+import { View } from 'react-native'
+import Svg, { Circle, Rect } from 'react-native-svg'
+import { RAD_PER_DEG } from '../../astronomy/angles'
 import { useLocale } from '../../contexts/LocaleContext'
 import { useTheme } from '../../contexts/ThemeContext'
 import { createRange } from '../../utils/collections'
-import { getDialPoint } from '../../utils/dialGeometry'
 import { UV_CATEGORIES } from '../../utils/sunReadings'
 import { ChartLabel } from '../ChartLabel'
 
@@ -11,40 +12,35 @@ export const POWER_BAR_COUNT = 6
 
 const VIEW_BOX = '-22 -22 44 44'
 const UV_COLORS = ['scaleCool', 'scaleMild', 'scaleWarm', 'scaleHot', 'scaleFrigid']
+const NEEDLE_TIP = <View className='absolute -right-1 -top-[3px] h-2 w-2 rounded-full bg-accent' />
+const HORIZON_LINE = <View className='absolute left-1 right-0 top-1/2 h-px bg-track' />
 
-function Needle({ originX = 0, angleDeg, length }) {
-  const { colors } = useTheme()
-  const { x, y } = getDialPoint(angleDeg, length)
+/** A rotated view, which costs less per drag frame than redrawing an SVG. 0° points right. */
+function Needle({ x, y, length, angleDeg }) {
+  const rotation = { transformOrigin: 'left', transform: [{ rotate: `${angleDeg}deg` }] }
   return (
-    <>
-      <Line
-        x1={originX}
-        x2={originX + x}
-        y2={y}
-        stroke={colors.accent}
-        strokeWidth={2}
-        strokeLinecap='round'
-      />
-      <Circle cx={originX + x} cy={y} r={3.8} fill={colors.accent} />
-    </>
+    <View
+      className='absolute h-0.5 rounded-full bg-accent'
+      style={{ left: x, top: y - 1, width: length, ...rotation }}
+    >
+      {NEEDLE_TIP}
+    </View>
   )
 }
 
 /** `value` is the elevation in degrees. */
 export const ElevationGraphic = memo(function ElevationGraphic({ value, size }) {
-  const { colors } = useTheme()
-  // The needle shortens as it steepens, to stay inside the view box.
-  const length = Math.min(34, 18 / Math.abs(getDialPoint(270 - value, 1).y))
+  // The needle shortens as it steepens, to stay inside its box.
+  const length = size * Math.min(0.78, 0.42 / Math.abs(Math.sin(value * RAD_PER_DEG)))
   return (
-    <Svg width={size} height={size} viewBox={VIEW_BOX}>
-      <Line x1={-18} x2={21} stroke={colors.track} strokeWidth={1.5} strokeLinecap='round' />
-      <Needle originX={-18} angleDeg={270 - value} length={length} />
-    </Svg>
+    <>
+      {HORIZON_LINE}
+      <Needle x={4} y={size / 2} length={length} angleDeg={-value} />
+    </>
   )
 })
 
-/** `value` is the azimuth in degrees. */
-export const AzimuthGraphic = memo(function AzimuthGraphic({ value, size }) {
+const CompassOutline = memo(function CompassOutline({ size }) {
   const { colors } = useTheme()
   const [north] = useLocale().symbols.compassPoints
   return (
@@ -53,8 +49,17 @@ export const AzimuthGraphic = memo(function AzimuthGraphic({ value, size }) {
       <ChartLabel x={0} y={-10} size={9} fill={colors.muted}>
         {north}
       </ChartLabel>
-      <Needle angleDeg={value + 180} length={18} />
     </Svg>
+  )
+})
+
+/** `value` is the azimuth in degrees. */
+export const AzimuthGraphic = memo(function AzimuthGraphic({ value, size }) {
+  return (
+    <>
+      <CompassOutline size={size} />
+      <Needle x={size / 2} y={size / 2} length={size * 0.41} angleDeg={value - 90} />
+    </>
   )
 })
 

@@ -1,4 +1,4 @@
-import { createElement, useDeferredValue, useMemo } from 'react'
+import { createElement, useEffect, useMemo, useState } from 'react'
 import { useSelectedDay } from '../../contexts/SelectionContext'
 import { useSettings } from '../../contexts/SettingsContext'
 import { useWeather } from '../../contexts/WeatherContext'
@@ -12,9 +12,20 @@ import { SunReadings } from './SunReadings'
 import { SunTimesCard } from './SunTimesCard'
 import { TwilightCard } from './TwilightCard'
 
-/** Renders `Component` for the selected day, but after the frame in which the dial changes date. */
-function SelectedDayCard({ Component }) {
-  const day = useDeferredValue(useSelectedDay())
+const SETTLE_MS = 150
+
+function SelectedSunTimes() {
+  return <SunTimesCard day={useSelectedDay()} />
+}
+
+/** A card below the fold, which follows the selected day once it has stopped changing. */
+function SettledDayCard({ Component }) {
+  const selectedDay = useSelectedDay()
+  const [day, setDay] = useState(selectedDay)
+  useEffect(() => {
+    const timer = setTimeout(() => setDay(selectedDay), SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [selectedDay])
   return useMemo(() => createElement(Component, { day }), [Component, day])
 }
 
@@ -24,11 +35,11 @@ export function SunCards({ place, onDialMove }) {
   return (
     <CardStack>
       {weatherEnabled && <WeatherValuesCard timeZone={place.timeZone} />}
-      <SelectedDayCard Component={SunTimesCard} />
+      <SelectedSunTimes />
       <SunReadings />
-      <SelectedDayCard Component={TwilightCard} />
-      <SelectedDayCard Component={SunPathCard} />
-      <SelectedDayCard Component={MoonCard} />
+      <SettledDayCard Component={TwilightCard} />
+      <SettledDayCard Component={SunPathCard} />
+      <SettledDayCard Component={MoonCard} />
       {goldenHourEnabled && <LightOutlookCard onSelect={onDialMove} />}
       {hasForecast && !weatherEnabled && <WeatherCredit timeZone={place.timeZone} />}
     </CardStack>

@@ -34,7 +34,7 @@ export function SunHeader() {
           onPress={() => navigation.navigate('Places')}
           className='min-h-11 shrink flex-row items-center gap-1.5 active:opacity-60'
         >
-          <Text variant='title' numberOfLines={1} className='shrink' style={{ fontSize }}>
+          <Text variant='title' numberOfLines={1} className='shrink' size={fontSize}>
             {name}
           </Text>
           <Icon name='chevron-down' size={18} />

@@ -41,7 +41,7 @@ export function SunPathChart({ day, renderMarker }) {
             <Stop offset={1} stopColor={colors.accent} stopOpacity={0.03} />
           </LinearGradient>
         </Defs>
-        <Path d={path.areaPath} fill={`url(#${id})`} />
+        {path.areaPath !== '' && <Path d={path.areaPath} fill={`url(#${id})`} />}
         <Line x2={width} y1={path.horizonY} y2={path.horizonY} stroke={colors.track} />
         <Path
           d={path.fullPath}

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useLocale } from '../../contexts/LocaleContext'
 import { useSettings } from '../../contexts/SettingsContext'
 import { useWeather } from '../../contexts/WeatherContext'
@@ -9,7 +10,7 @@ import { useScreenMetrics } from '../useScreenMetrics'
 
 const TWO_LINE_LABEL = { fontSize: 12, maxWidth: 78 }
 
-export function WeatherSwitch() {
+export const WeatherSwitch = memo(function WeatherSwitch() {
   const { t } = useLocale()
   const { weatherEnabled, updateSettings } = useSettings()
   const isUnavailable = useWeather().status === 'unavailable'
@@ -35,4 +36,4 @@ export function WeatherSwitch() {
       <SwitchIndicator isOn={weatherEnabled} />
     </SpringPressable>
   )
-}
+})

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { View } from 'react-native'
-import { ThemeOverride } from '../../contexts/ThemeContext'
+import { ThemeProvider } from '../../contexts/ThemeContext'
 import { joinLabel } from '../../utils/format/text'
 import {
   describeWidgetDial,
@@ -93,7 +93,7 @@ export function WidgetPreview({ isSmall = false }) {
       aria-label={joinLabel(text?.accessibilityLabel, dial.temperature, dial.message)}
       className='self-center'
     >
-      <ThemeOverride theme={theme}>
+      <ThemeProvider theme={theme}>
         <LinearGradient colors={dial.skyColors} style={frame}>
           <View>
             <MiniDial
@@ -119,7 +119,7 @@ export function WidgetPreview({ isSmall = false }) {
           </View>
           {content && !isSmall && <Details content={content} colors={theme.colors} scale={scale} />}
         </LinearGradient>
-      </ThemeOverride>
+      </ThemeProvider>
       <View
         className='absolute inset-0 border border-border'
         style={{ borderRadius: frame.borderRadius }}

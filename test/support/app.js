@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
+import { Dimensions, Modal } from 'react-native'
 import App from '../../App'
+import { TAB_ROLE } from '../../navigation/TabBar'
 import { createTestServices } from './testServices'
 
 export const SCREEN_WIDTH = 390
@@ -11,9 +12,10 @@ export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
-/** Lets promises, effects and the next animation frames run. */
+/** Lets promises, effects and the next animation frames run, and presents any open modal. */
 export async function flushUpdates() {
   await advanceTime(FRAME_SETTLE_MS)
+  screen.UNSAFE_queryAllByType(Modal).forEach((modal) => fireEvent(modal, 'show'))
   await advanceTime(FRAME_SETTLE_MS)
 }
 
@@ -50,7 +52,7 @@ export async function pressControl(name, role = 'button') {
 }
 
 export function openTab(name) {
-  return pressControl(name, 'tab')
+  return pressControl(name, TAB_ROLE)
 }
 
 export async function typeText(label, text) {

@@ -5,17 +5,18 @@ import { formatTime } from './times'
 const MAX_TITLE_LENGTH = 17
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' }
 
-/** `style` is a key of `date.styles`: "long", "short", "dayMonth", "shortWithYear" or "withYear". */
+/** `style` is a key of `datePatterns`: "long", "short", "dayMonth", "shortWithYear" or "withYear". */
 export function formatDate(date, style, locale) {
   const { year, month, day, weekday } = parseDate(date)
-  return locale.t(`date.styles.${style}`, {
+  const fields = {
     year,
     day: day === 1 ? locale.symbols.firstOfMonth : day,
     month: locale.monthNames[month - 1],
     shortMonth: locale.shortMonthNames[month - 1],
     weekday: locale.weekdayNames[weekday - 1],
     shortWeekday: locale.shortWeekdayNames[weekday - 1],
-  })
+  }
+  return locale.datePatterns[style].replace(/\{\{(\w+)\}\}/g, (_, name) => fields[name])
 }
 
 /** A date as a one-line heading: in full where that fits, and with the year in another year. */
