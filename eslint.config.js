@@ -43,6 +43,7 @@ module.exports = [
       'prefer-const': 'error',
       'import/named': 'error',
       'import/no-duplicates': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'react/prop-types': 'off',
       'react-hooks/exhaustive-deps': 'error',

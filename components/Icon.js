@@ -1,5 +1,5 @@
-import { memo } from 'react'
 import Ionicons from '@expo/vector-icons/Ionicons'
+import { memo } from 'react'
 import { useTheme } from '../contexts/ThemeContext'
 
 /** Decorative: the control or text beside it carries the meaning. `color` is a theme token. */

@@ -2,14 +2,49 @@ import { createContext, use, useEffect, useRef, useState } from 'react'
 import { clamp, useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { convertSpinAngleToTime, crossesDayEvent, findTimelineDay } from '../utils/dialTimeline'
+import { createEmitter } from '../utils/emitter'
 import { useNowMs } from './ClockContext'
 import { useServices } from './ServicesContext'
 import { useSpin } from './SpinContext'
 
-// Separate contexts, so a drag frame renders only the components that show the minute.
-const SelectedTimeContext = createContext(null)
+const AngleStoreContext = createContext(null)
 const SelectedDayContext = createContext(null)
 const IsSpunContext = createContext(false)
+
+/**
+ * Holds the spun angle, or null while the dial follows the clock. As a context value, it would
+ * make React walk the whole screen on every drag frame.
+ */
+function createAngleStore() {
+  const { emit, subscribe } = createEmitter()
+  let angleDeg = null
+  return {
+    subscribe,
+    getAngle: () => angleDeg,
+    setAngle(value) {
+      if (value === angleDeg) return
+      angleDeg = value
+      emit(value)
+    },
+  }
+}
+
+function useSelection() {
+  const store = use(AngleStoreContext)
+  const { days, minMs, maxMs } = useSpin()
+  const nowMs = useNowMs()
+  // Unlike useSyncExternalStore, state lets React skip frames when the JavaScript thread lags.
+  const [angleDeg, setAngleDeg] = useState(store.getAngle)
+  useEffect(() => {
+    setAngleDeg(store.getAngle())
+    return store.subscribe(setAngleDeg)
+  }, [store])
+  const isSpun = angleDeg !== null
+  return {
+    isSpun,
+    selectedMs: isSpun ? clamp(convertSpinAngleToTime(days, angleDeg), minMs, maxMs) : nowMs,
+  }
+}
 
 function useEventHaptics(days, selectedMs, isSpun) {
   const { haptics } = useServices()
@@ -20,34 +55,36 @@ function useEventHaptics(days, selectedMs, isSpun) {
   }, [days, haptics, isSpun, selectedMs])
 }
 
-/** Mirrors the dial's position from the UI thread into React, as a time and a day. */
-export function SelectionProvider({ children }) {
-  const { days, minMs, maxMs, isSpun, spunAngle } = useSpin()
-  const nowMs = useNowMs()
-  const [spunAngleDeg, setSpunAngleDeg] = useState(null)
-
-  useAnimatedReaction(
-    () => (isSpun.value ? spunAngle.value : null),
-    (angleDeg) => scheduleOnRN(setSpunAngleDeg, angleDeg)
-  )
-
-  const hasSelection = spunAngleDeg !== null
-  const selectedMs = hasSelection
-    ? clamp(convertSpinAngleToTime(days, spunAngleDeg), minMs, maxMs)
-    : nowMs
-  useEventHaptics(days, selectedMs, hasSelection)
-
+function SelectedDayProvider({ children }) {
+  const { days } = useSpin()
+  const { isSpun, selectedMs } = useSelection()
+  useEventHaptics(days, selectedMs, isSpun)
   return (
-    <IsSpunContext value={hasSelection}>
-      <SelectedDayContext value={findTimelineDay(days, selectedMs)}>
-        <SelectedTimeContext value={selectedMs}>{children}</SelectedTimeContext>
-      </SelectedDayContext>
+    <IsSpunContext value={isSpun}>
+      <SelectedDayContext value={findTimelineDay(days, selectedMs)}>{children}</SelectedDayContext>
     </IsSpunContext>
   )
 }
 
+/** Mirrors the dial's position from the UI thread into React, as a time and a day. */
+export function SelectionProvider({ children }) {
+  const { isSpun, spunAngle } = useSpin()
+  const [store] = useState(createAngleStore)
+  const { setAngle } = store
+  useAnimatedReaction(
+    () => (isSpun.value ? spunAngle.value : null),
+    (angleDeg) => scheduleOnRN(setAngle, angleDeg)
+  )
+  return (
+    <AngleStoreContext value={store}>
+      <SelectedDayProvider>{children}</SelectedDayProvider>
+    </AngleStoreContext>
+  )
+}
+
+/** Renders the caller on every drag frame. */
 export function useSelectedMs() {
-  return use(SelectedTimeContext)
+  return useSelection().selectedMs
 }
 
 export function useSelectedDay() {

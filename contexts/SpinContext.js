@@ -14,7 +14,7 @@ import {
   convertTimeToSpinAngle,
   getSelectionLimits,
   getSpinEndMs,
-  lookUpElevationDeg,
+  lookUpPositionDeg,
 } from '../utils/dialTimeline'
 import { getInstantMs, getMinuteOfDay } from '../utils/localDate'
 import { useNowMs, useToday } from './ClockContext'
@@ -53,7 +53,10 @@ function useSpinReset({ spunAngle, isSpun, minAngleDeg, maxAngleDeg }) {
 export function SpinProvider({ place, children }) {
   const nowMs = useNowMs()
   const today = useToday(place.timeZone)
-  const { days, elevationTable } = useMemo(() => buildTimeline(place, today), [place, today])
+  const { days, elevationTable, azimuthTable } = useMemo(
+    () => buildTimeline(place, today),
+    [place, today]
+  )
   const { minMs, maxMs } = getSelectionLimits(days, nowMs, useAccess().futureDays)
   const nowAngleDeg = convertTimeToSpinAngle(days, nowMs)
 
@@ -61,7 +64,8 @@ export function SpinProvider({ place, children }) {
   const spunAngle = useSharedValue(nowAngleDeg)
   const glideTargetMs = useSharedValue(null)
   const angle = useDerivedValue(() => (isSpun.value ? spunAngle.value : nowAngleDeg))
-  const elevation = useDerivedValue(() => lookUpElevationDeg(elevationTable, angle.value))
+  const elevation = useDerivedValue(() => lookUpPositionDeg(elevationTable, angle.value))
+  const azimuth = useDerivedValue(() => lookUpPositionDeg(azimuthTable, angle.value))
 
   const value = useMemo(() => {
     /** The caller checks access, so an action deferred by the Paywall has the full range. */
@@ -97,6 +101,7 @@ export function SpinProvider({ place, children }) {
       maxAngleDeg: convertTimeToSpinAngle(days, maxMs),
       angle,
       elevation,
+      azimuth,
       isSpun,
       spunAngle,
       glideToTime,
@@ -104,7 +109,7 @@ export function SpinProvider({ place, children }) {
       jumpToTime,
       glideToNow: () => glideToTime(nowMs),
     }
-  }, [angle, days, elevation, glideTargetMs, isSpun, maxMs, minMs, nowMs, spunAngle])
+  }, [angle, azimuth, days, elevation, glideTargetMs, isSpun, maxMs, minMs, nowMs, spunAngle])
 
   useSpinReset(value)
 

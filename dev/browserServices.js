@@ -1,7 +1,7 @@
 import './preview.css'
 import { createServices } from '../services/createServices'
-import { createReplacements } from './replacements'
 import { cancelClicksAfterDrags } from './dragClicks'
+import { createReplacements } from './replacements'
 import { createBrowserDevice } from './standIns/browserDevice'
 
 const DEFAULT_OVERRIDES = { weather: 'sample', billing: 'free', notifications: 'granted' }

@@ -6,7 +6,7 @@ import { useLocale } from '../contexts/LocaleContext'
 const ICONS = { Sun: 'sunny', Calendar: 'calendar', Places: 'location', Settings: 'settings' }
 
 // iOS has no trait for a tab.
-export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' })
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' })
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useLocale()

@@ -17,21 +17,21 @@ export async function searchPlaces(page, query) {
   await page.getByRole('textbox').fill(query)
 }
 
-/** Presses the visible dial or compass at `startDeg`, and resolves to `moveToAngle(angleDeg)`. */
-export async function pressDial(page, startDeg) {
+/** Resolves to `getPoint(angleDeg)`, the page position of the visible dial's or compass's ring. */
+export async function measureDial(page) {
   const { x, y, width } = await page.getByRole('slider').boundingBox()
-  const moveToAngle = (angleDeg) => {
+  return (angleDeg) => {
     const point = getDialPoint(angleDeg, width * 0.36)
-    return page.mouse.move(x + width / 2 + point.x, y + width / 2 + point.y)
+    return { x: x + width / 2 + point.x, y: y + width / 2 + point.y }
   }
-  await moveToAngle(startDeg)
-  await page.mouse.down()
-  return moveToAngle
 }
 
 /** Drags by `sweepDeg`, and stops before releasing. */
 export async function dragDial(page, sweepDeg, startDeg = 180) {
-  const moveToAngle = await pressDial(page, startDeg)
+  const getPoint = await measureDial(page)
+  const moveToAngle = (angleDeg) => page.mouse.move(getPoint(angleDeg).x, getPoint(angleDeg).y)
+  await moveToAngle(startDeg)
+  await page.mouse.down()
   const stepCount = Math.ceil(Math.abs(sweepDeg) / DRAG_STEP_DEG)
   for (let step = 1; step <= stepCount; step += 1) {
     await moveToAngle(startDeg + (sweepDeg * step) / stepCount)

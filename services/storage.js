@@ -1,3 +1,4 @@
+import { createEmitter } from '../utils/emitter'
 import {
   activatePlace,
   deletePlace,
@@ -31,12 +32,12 @@ const SLICE_READERS = {
  * changes only after a write commits, so a failed write leaves every screen as it was.
  */
 export function createStorage({ database, clock, createId }) {
-  const listeners = new Set()
+  const { emit, subscribe } = createEmitter()
   let state = null
 
   function publishSlices(slices) {
     state = { ...state, ...slices }
-    listeners.forEach((listener) => listener())
+    emit()
   }
 
   async function commitWrite(sliceNames, write) {
@@ -53,11 +54,7 @@ export function createStorage({ database, clock, createId }) {
 
   return {
     getState: () => state,
-
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
+    subscribe,
 
     async loadState() {
       if (state === null) await commitWrite(Object.keys(SLICE_READERS))

@@ -1,5 +1,6 @@
 // A spin angle is a dial angle plus 360° for each date since 1970, so one number identifies an
 // instant and stays valid when the timeline moves on at midnight.
+import { wrapSignedDegrees } from '../astronomy/angles'
 import { computeSunPosition } from '../astronomy/sunPosition'
 import { HOUR_MS, MINUTE_MS } from '../astronomy/time'
 import { createRange } from './collections'
@@ -10,7 +11,7 @@ import { buildPlaceDay } from './placeDay'
 const SPIN_RANGE_MS = 120 * HOUR_MS
 // Across a 23-hour day, 120 hours can end on the sixth date after today.
 const TIMELINE_DAY_COUNT = 7
-const ELEVATION_SAMPLE_STEP_DEG = 3
+const POSITION_SAMPLE_STEP_DEG = 3
 
 /** The days that the dial can reach, computed once so that a drag only reads them. */
 export function buildTimeline(place, today) {
@@ -18,14 +19,21 @@ export function buildTimeline(place, today) {
     ...buildPlaceDay(place, date),
     startAngleDeg: getEpochDay(date) * 360,
   }))
-  const sampleCount = 360 / ELEVATION_SAMPLE_STEP_DEG
-  const elevationsDeg = days.flatMap(({ startMs, endMs }) =>
-    createRange(sampleCount).map(
-      (index) =>
-        computeSunPosition(place, startMs + ((endMs - startMs) * index) / sampleCount).elevationDeg
+  const sampleCount = 360 / POSITION_SAMPLE_STEP_DEG
+  const positions = days.flatMap(({ startMs, endMs }) =>
+    createRange(sampleCount).map((index) =>
+      computeSunPosition(place, startMs + ((endMs - startMs) * index) / sampleCount)
     )
   )
-  return { days, elevationTable: { startAngleDeg: days[0].startAngleDeg, elevationsDeg } }
+  const buildTable = (field) => ({
+    startAngleDeg: days[0].startAngleDeg,
+    valuesDeg: positions.map((position) => position[field]),
+  })
+  return {
+    days,
+    elevationTable: buildTable('elevationDeg'),
+    azimuthTable: buildTable('azimuthDeg'),
+  }
 }
 
 export function findTimelineDay(days, timeMs) {
@@ -44,13 +52,13 @@ export function convertSpinAngleToTime(days, spinAngleDeg) {
   return roundToMinute(day.startMs + fraction * (day.endMs - day.startMs))
 }
 
-/** The geometric solar elevation at `spinAngleDeg`, for animations on the UI thread. */
-export function lookUpElevationDeg({ startAngleDeg, elevationsDeg }, spinAngleDeg) {
+/** Interpolates the timeline's elevation or azimuth table, for animations on the UI thread. */
+export function lookUpPositionDeg({ startAngleDeg, valuesDeg }, spinAngleDeg) {
   'worklet'
-  const position = Math.max(0, (spinAngleDeg - startAngleDeg) / ELEVATION_SAMPLE_STEP_DEG)
-  const index = Math.min(Math.floor(position), elevationsDeg.length - 2)
+  const position = Math.max(0, (spinAngleDeg - startAngleDeg) / POSITION_SAMPLE_STEP_DEG)
+  const index = Math.min(Math.floor(position), valuesDeg.length - 2)
   const weight = Math.min(position - index, 1)
-  return elevationsDeg[index] + (elevationsDeg[index + 1] - elevationsDeg[index]) * weight
+  return valuesDeg[index] + wrapSignedDegrees(valuesDeg[index + 1] - valuesDeg[index]) * weight
 }
 
 export function getSpinEndMs(nowMs) {

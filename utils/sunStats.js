@@ -8,7 +8,7 @@ import { formatNumber } from './format/numbers'
 import { describeEventTime, formatEventTime } from './format/times'
 import { getLocalDate } from './localDate'
 import { findNextEvent } from './sunDay'
-import { getUvCategory } from './sunReadings'
+import { getUvCategory } from './sunExposure'
 
 const MAX_SHADOW_RATIO = 99
 

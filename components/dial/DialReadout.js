@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { useSelectedDay, useSelectedMs } from '../../contexts/SelectionContext'
@@ -19,10 +18,8 @@ export function DialReadout({ scale, hasRings, goldenHourEnabled, onStep }) {
   const locale = useLocale()
   const readout = describeDialReadout(day, selectedMs, goldenHourEnabled, locale)
   const { time, phaseName, nextEvent } = readout
-  const [label, dateText] = useMemo(
-    () => [locale.t('sun.dial.label'), formatDate(day.date, 'long', locale)],
-    [day, locale]
-  )
+  const label = locale.t('sun.dial.label')
+  const dateText = formatDate(day.date, 'long', locale)
   const valueText = joinLabel(formatQuantity(time), dateText, phaseName, nextEvent)
   const getSizeProps = (name) => ({
     allowFontScaling: false,

@@ -33,7 +33,7 @@ export function SavedPlaces({ onAction, onLocated }) {
       initialNumToRender={3}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={3}
+      windowSize={5}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}

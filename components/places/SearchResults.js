@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { ScrollView } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { formatSubtitle } from '../../utils/placeRules'
@@ -6,6 +7,7 @@ import { EmptyState } from '../EmptyState'
 import { Icon } from '../Icon'
 import { ListGroup } from '../ListGroup'
 import { ListItem } from '../ListItem'
+import { useStableCallback } from '../useStableCallback'
 
 const COORDINATE_ERRORS = ['latitudeRange', 'longitudeRange', 'minutesRange', 'coordinateFormat']
 
@@ -34,7 +36,7 @@ function SearchError({ errorCode, onRetry }) {
   )
 }
 
-function ResultList({ results, onSelect }) {
+const ResultList = memo(function ResultList({ results, onSelect }) {
   const { t } = useLocale()
   if (results.length === 0) {
     return (
@@ -56,9 +58,10 @@ function ResultList({ results, onSelect }) {
       ))}
     </ListGroup>
   )
-}
+})
 
 export function SearchResults({ response, onSelect, onRetry }) {
+  const selectResult = useStableCallback(onSelect)
   if (!response) return null
   return (
     <ScrollView
@@ -69,7 +72,7 @@ export function SearchResults({ response, onSelect, onRetry }) {
       {response.errorCode ? (
         <SearchError errorCode={response.errorCode} onRetry={onRetry} />
       ) : (
-        <ResultList results={response.results} onSelect={onSelect} />
+        <ResultList results={response.results} onSelect={selectResult} />
       )}
     </ScrollView>
   )

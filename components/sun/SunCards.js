@@ -1,32 +1,29 @@
-import { createElement, useEffect, useMemo, useState } from 'react'
-import { useSelectedDay } from '../../contexts/SelectionContext'
+import { useSelectedDay, useSelectedMs } from '../../contexts/SelectionContext'
 import { useSettings } from '../../contexts/SettingsContext'
 import { useWeather } from '../../contexts/WeatherContext'
 import { CardStack } from '../CardStack'
 import { MoonCard } from '../moon/MoonCard'
 import { WeatherCredit } from '../weather/WeatherCredit'
 import { WeatherValuesCard } from '../weather/WeatherValuesCard'
+import { ExposureReadings } from './ExposureReadings'
 import { LightOutlookCard } from './LightOutlookCard'
+import { PositionReadings } from './PositionReadings'
 import { SunPathCard } from './SunPathCard'
-import { SunReadings } from './SunReadings'
 import { SunTimesCard } from './SunTimesCard'
+import { Throttled } from './Throttled'
 import { TwilightCard } from './TwilightCard'
-
-const SETTLE_MS = 150
 
 function SelectedSunTimes() {
   return <SunTimesCard day={useSelectedDay()} />
 }
 
-/** A card below the fold, which follows the selected day once it has stopped changing. */
-function SettledDayCard({ Component }) {
-  const selectedDay = useSelectedDay()
-  const [day, setDay] = useState(selectedDay)
-  useEffect(() => {
-    const timer = setTimeout(() => setDay(selectedDay), SETTLE_MS)
-    return () => clearTimeout(timer)
-  }, [selectedDay])
-  return useMemo(() => createElement(Component, { day }), [Component, day])
+// The cards below the fold trail a drag slightly, which keeps its frames short.
+function SelectedExposure() {
+  return <Throttled Component={ExposureReadings} day={useSelectedDay()} timeMs={useSelectedMs()} />
+}
+
+function SelectedDayCard({ Component }) {
+  return <Throttled Component={Component} day={useSelectedDay()} />
 }
 
 export function SunCards({ place, onDialMove }) {
@@ -36,10 +33,11 @@ export function SunCards({ place, onDialMove }) {
     <CardStack>
       {weatherEnabled && <WeatherValuesCard timeZone={place.timeZone} />}
       <SelectedSunTimes />
-      <SunReadings />
-      <SettledDayCard Component={TwilightCard} />
-      <SettledDayCard Component={SunPathCard} />
-      <SettledDayCard Component={MoonCard} />
+      <PositionReadings place={place} />
+      <SelectedExposure />
+      <SelectedDayCard Component={TwilightCard} />
+      <SelectedDayCard Component={SunPathCard} />
+      <SelectedDayCard Component={MoonCard} />
       {goldenHourEnabled && <LightOutlookCard onSelect={onDialMove} />}
       {hasForecast && !weatherEnabled && <WeatherCredit timeZone={place.timeZone} />}
     </CardStack>

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { Dimensions, Modal } from 'react-native'
 import App from '../../App'
-import { TAB_ROLE } from '../../navigation/TabBar'
 import { createTestServices } from './testServices'
 
 export const SCREEN_WIDTH = 390
@@ -51,8 +50,9 @@ export async function pressControl(name, role = 'button') {
   await flushUpdates()
 }
 
-export function openTab(name) {
-  return pressControl(name, TAB_ROLE)
+export async function openTab(name) {
+  fireEvent.press(screen.getByLabelText(name))
+  await flushUpdates()
 }
 
 export async function typeText(label, text) {

@@ -1,5 +1,5 @@
 import { createFakeNotifier } from '../../dev/standIns/notifier'
-import { createEmitter } from './emitter'
+import { createEmitter } from '../../utils/emitter'
 
 /** Records schedules. `mode` is that of createFakeNotifier. */
 export function createRecordingNotifier(mode) {

@@ -1,6 +1,6 @@
 import { decodeNameEntry } from './townFormat'
 
-const MAX_RESULT_COUNT = 20
+const MAX_RESULT_COUNT = 12
 
 // A match's cost is the town's population rank, scaled by these factors. Lower is better.
 const RANK_OFFSET = 50

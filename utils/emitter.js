@@ -1,7 +1,8 @@
+/** `subscribe(listener)` returns the function that unsubscribes. */
 export function createEmitter() {
   const listeners = new Set()
   return {
-    emit: () => [...listeners].forEach((listener) => listener()),
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)

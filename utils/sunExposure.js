@@ -1,4 +1,3 @@
-import { applyRefraction } from '../astronomy/horizon'
 import { estimateSolarPower, estimateUvIndex } from '../astronomy/irradiance'
 import { findIntervals } from '../astronomy/search'
 import { computeSunPosition } from '../astronomy/sunPosition'
@@ -21,13 +20,11 @@ export function getUvCategory(uvIndex) {
   return UV_CATEGORIES.find(({ maxIndex }) => uvIndex <= maxIndex).name
 }
 
-/** Position, solar power and UV at `timeMs`, from the forecast `hours` where they have a value. */
-export function computeSunReadings(place, timeMs, hours) {
-  const { elevationDeg, azimuthDeg } = computeSunPosition(place, timeMs)
+/** Solar power and UV at `timeMs`, from the forecast `hours` where they have a value. */
+export function computeExposure(place, timeMs, hours) {
+  const { elevationDeg } = computeSunPosition(place, timeMs)
   const { cloudCover, uvIndex } = getWeatherHour(hours, timeMs)
   return {
-    apparentElevationDeg: applyRefraction(elevationDeg),
-    azimuthDeg,
     solarPower: Math.round(estimateSolarPower(elevationDeg, (cloudCover ?? 0) / 100)),
     isPowerForecast: cloudCover !== null,
     uvIndex: uvIndex === null ? estimateUvIndex(elevationDeg) : Math.round(uvIndex),
@@ -41,14 +38,14 @@ export function findPeakPower(day, hours) {
   const hourPeaksMs = listHoursWithin(hours, day).map(({ startMs, endMs }) =>
     Math.min(endMs - MINUTE_MS, Math.max(startMs, solarNoon))
   )
-  const getPower = (timeMs) => computeSunReadings(day.place, timeMs, hours).solarPower
+  const getPower = (timeMs) => computeExposure(day.place, timeMs, hours).solarPower
   return Math.max(...[solarNoon, ...hourPeaksMs].map(getPower))
 }
 
 /** From the first to the last instant of `day` with a UV index of 3 or more; null if none. */
 export function findUvProtectionInterval(day, hours) {
   const isProtectionNeeded = (timeMs) =>
-    computeSunReadings(day.place, timeMs, hours).uvIndex >= UV_PROTECTION_INDEX
+    computeExposure(day.place, timeMs, hours).uvIndex >= UV_PROTECTION_INDEX
   const intervals = findIntervals(isProtectionNeeded, day, UV_SEARCH_STEP_MS)
   if (intervals.length === 0) return null
   return { startMs: intervals[0].startMs, endMs: intervals.at(-1).endMs }
