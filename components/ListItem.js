@@ -1,10 +1,11 @@
 import { Pressable, View } from 'react-native'
 import { useLocale } from '../contexts/LocaleContext'
-import { joinLabel } from '../utils/format/text'
+import { joinDetails, joinLabel } from '../utils/format/text'
 import { Icon } from './Icon'
 import { IconTile } from './IconTile'
 import { SwitchIndicator } from './SwitchIndicator'
 import { Text } from './Text'
+import { useScreenMetrics } from './useScreenMetrics'
 
 const ROW_CLASS = 'min-h-[58px] flex-row items-center gap-3 py-[7px]'
 
@@ -45,10 +46,15 @@ export function SwitchItem({ isOn, onChange, ...props }) {
 /** Leads to another screen, or to the Paywall when `isLocked`. */
 export function NavigationItem({ isLocked = false, value, ...props }) {
   const { t } = useLocale()
+  const { isLargeText } = useScreenMetrics()
   const label = joinLabel(props.title, props.subtitle, value, isLocked && t('common.locked'))
   return (
-    <ListItem aria-label={label} {...props}>
-      {value && <Text variant='strong'>{value}</Text>}
+    <ListItem
+      aria-label={label}
+      {...props}
+      subtitle={joinDetails(isLargeText && value, props.subtitle)}
+    >
+      {value && !isLargeText && <Text variant='strong'>{value}</Text>}
       <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={17} color='muted' />
     </ListItem>
   )

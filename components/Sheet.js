@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
+import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLocale } from '../contexts/LocaleContext'
@@ -8,6 +8,9 @@ import { FadeIn } from './FadeIn'
 import { Text } from './Text'
 import { ThemeVariables } from './ThemeVariables'
 import { ToastHost } from './ToastHost'
+import { useScreenMetrics } from './useScreenMetrics'
+
+const SHORTEST_SCREEN_HEIGHT = 568
 
 /** The modal window around a Sheet, shown while it is mounted and its screen has focus. */
 export function SheetWindow({ onClose, children }) {
@@ -25,9 +28,8 @@ export function SheetWindow({ onClose, children }) {
     >
       <ThemeVariables>
         <View className='flex-1 bg-scrim'>
-          <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }}>
-            {isShown && children}
-          </KeyboardAvoidingView>
+          {isShown && children}
+
           <ToastHost edge='top' />
         </View>
       </ThemeVariables>
@@ -35,23 +37,40 @@ export function SheetWindow({ onClose, children }) {
   )
 }
 
-/** A panel at the bottom of a SheetWindow. A tap above it closes it, unless that is disabled. */
-export function Sheet({ title, message, onClose, isBackdropDisabled = false, children }) {
+/**
+ * A panel at the bottom of a SheetWindow, or with `hasKeyboard` near its top, clear of the
+ * keyboard. A tap outside closes it, unless that is disabled.
+ */
+export function Sheet({
+  title,
+  message,
+  onClose,
+  hasKeyboard = false,
+  isBackdropDisabled = false,
+  children,
+}) {
   const { t } = useLocale()
   const insets = useSafeAreaInsets()
+  const { height } = useScreenMetrics()
   return (
-    <View className='flex-1' style={{ paddingTop: insets.top }} onAccessibilityEscape={onClose}>
+    <View
+      className={hasKeyboard ? 'flex-1' : 'flex-1 justify-end'}
+      style={{ paddingTop: insets.top + Math.max(8, (height - SHORTEST_SCREEN_HEIGHT) / 2) }}
+      onAccessibilityEscape={onClose}
+    >
       <Pressable
         role='button'
         aria-label={t('common.close')}
         disabled={isBackdropDisabled}
         onPress={onClose}
-        className='min-h-4 flex-1'
+        className='absolute inset-0'
       />
       <FadeIn riseDistance={48} style={{ flexShrink: 1 }}>
-        <View className='shrink rounded-t-[28px] bg-sheet'>
+        <View
+          className={`shrink bg-sheet ${hasKeyboard ? 'mx-4 rounded-[28px]' : 'rounded-t-[28px]'}`}
+        >
           <ScrollView keyboardShouldPersistTaps='handled' bounces={false}>
-            <View className='gap-2.5 px-5 pt-6' style={{ paddingBottom: insets.bottom + 16 }}>
+            <View className='gap-2.5 p-5' style={{ marginBottom: hasKeyboard ? 0 : insets.bottom }}>
               <Text variant='heading' role='heading'>
                 {title}
               </Text>

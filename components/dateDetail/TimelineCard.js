@@ -30,42 +30,49 @@ function Rail({ event, isFirst, isLast }) {
   )
 }
 
+/** With large text, the time moves from its own column to a line above the title. */
+function EventRow({ event, timeWidth, ...position }) {
+  const { isLargeText, fontScale } = useScreenMetrics()
+  const variant = event.isMajor ? 'strong' : 'callout'
+  const width = isLargeText ? '100%' : timeWidth * fontScale
+  const time = <Quantity {...event.time} variant={variant} unitColor='muted' style={{ width }} />
+  return (
+    <View
+      accessible
+      aria-label={joinLabel(event.title, formatQuantity(event.time), event.detail)}
+      className='min-h-[38px] flex-row items-center'
+    >
+      {!isLargeText && time}
+      <Rail event={event} {...position} />
+      <View className='flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2 py-1'>
+        {isLargeText && time}
+        <Text variant={variant} className='shrink'>
+          {event.title}
+        </Text>
+        {event.detail && <Text variant='secondary'>{event.detail}</Text>}
+      </View>
+    </View>
+  )
+}
+
 export function TimelineCard({ day }) {
   const locale = useLocale()
   const { goldenHourEnabled } = useSettings()
-  const { fontScale } = useScreenMetrics()
   const events = buildDayTimeline(day, goldenHourEnabled, locale)
-  const unitLength = Math.max(...events.map(({ time }) => time.unit && time.unit.length + 1))
-  const timeWidth = (TIME_WIDTH + unitLength * UNIT_LETTER_WIDTH) * Math.min(fontScale, 2)
+  const unitLength = Math.max(...events.map(({ time }) => (time.unit ? time.unit.length + 1 : 0)))
 
   return (
     <ListGroup title={locale.t('detail.timeline')}>
       <View className='py-2'>
-        {events.map((event, index) => {
-          const variant = event.isMajor ? 'strong' : 'callout'
-          return (
-            <View
-              key={event.name}
-              accessible
-              aria-label={joinLabel(event.title, formatQuantity(event.time), event.detail)}
-              className='min-h-[38px] flex-row items-center'
-            >
-              <Quantity
-                {...event.time}
-                variant={variant}
-                unitColor='muted'
-                style={{ width: timeWidth }}
-              />
-              <Rail event={event} isFirst={index === 0} isLast={index === events.length - 1} />
-              <View className='flex-1 flex-row flex-wrap items-baseline justify-between gap-x-2 py-1'>
-                <Text variant={variant} className='shrink'>
-                  {event.title}
-                </Text>
-                {event.detail && <Text variant='secondary'>{event.detail}</Text>}
-              </View>
-            </View>
-          )
-        })}
+        {events.map((event, index) => (
+          <EventRow
+            key={event.name}
+            event={event}
+            timeWidth={TIME_WIDTH + unitLength * UNIT_LETTER_WIDTH}
+            isFirst={index === 0}
+            isLast={index === events.length - 1}
+          />
+        ))}
       </View>
       {!goldenHourEnabled && <GoldenHourSwitch />}
     </ListGroup>

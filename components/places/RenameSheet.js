@@ -19,7 +19,12 @@ export function RenameSheet({ place, onSave, onClose }) {
   }
 
   return (
-    <Sheet title={t('places.renameTitle')} onClose={onClose} isBackdropDisabled={isEdited}>
+    <Sheet
+      title={t('places.renameTitle')}
+      onClose={onClose}
+      hasKeyboard
+      isBackdropDisabled={isEdited}
+    >
       <TextField
         autoFocus
         selectTextOnFocus

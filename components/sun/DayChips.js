@@ -29,6 +29,7 @@ const DayChip = memo(function DayChip({ day, isToday, isSelected }) {
   const locale = useLocale()
   const { glideToDay } = useSpin()
   const { runWithAccess } = usePaywall()
+  const { isLargeText } = useScreenMetrics()
   const isLocked = !useAccess().futureDays && !isToday
   const selectDay = () => glideToDay(day)
   const name = isToday ? locale.t('date.today') : formatDate(day.date, 'long', locale)
@@ -38,7 +39,7 @@ const DayChip = memo(function DayChip({ day, isToday, isSelected }) {
       aria-label={joinLabel(capitalizeText(name), isLocked && locale.t('common.locked'))}
       aria-selected={isSelected}
       onPress={isToday ? selectDay : () => runWithAccess('futureDays', selectDay)}
-      className='grow py-1 active:opacity-60'
+      className={`grow py-1 active:opacity-60 ${isLargeText ? 'min-w-[22%]' : ''}`}
     >
       <View className={`${PILL_CLASS} ${isToday ? 'px-1' : ''} ${isSelected ? 'bg-chip' : ''}`}>
         <ChipText color={isSelected ? 'text' : 'skyMuted'}>
@@ -82,7 +83,7 @@ export function DayChips() {
   const selectedDay = useSelectedDay()
   const { isLargeText } = useScreenMetrics()
   return (
-    <View className={`flex-row px-4 pb-2 pt-1 ${isLargeText ? 'flex-wrap gap-x-4' : ''}`}>
+    <View className={`flex-row px-4 pb-2 pt-1 ${isLargeText ? 'flex-wrap' : ''}`}>
       {days.map((day, index) => (
         <DayChip key={day.date} day={day} isToday={index === 0} isSelected={day === selectedDay} />
       ))}

@@ -12,12 +12,15 @@ import { useScreenMetrics } from '../useScreenMetrics'
 import { WeatherSwitch } from '../weather/WeatherSwitch'
 import { ZoneCaption } from './ZoneCaption'
 
+// The date must stay on one line, or the dial would move during a drag.
+const LONGEST_DATE_WIDTH = 250
+
 export function SunHeader() {
   const navigation = useNavigation()
   const locale = useLocale()
   const { place, date } = useSelectedDay()
   const [today] = useSpin().days
-  const { isNarrow } = useScreenMetrics()
+  const { isNarrow, contentWidth } = useScreenMetrics()
   const name = getPlaceName(place, locale.t)
   const dateText = joinLabel(
     formatAdjacentDay(date, today.date, locale),
@@ -41,7 +44,13 @@ export function SunHeader() {
         </Pressable>
         <WeatherSwitch />
       </View>
-      <Text variant='callout' color='skyMuted' className='-mt-1'>
+      <Text
+        variant='callout'
+        color='skyMuted'
+        className='-mt-1'
+        numberOfLines={1}
+        maxFontSizeMultiplier={contentWidth / LONGEST_DATE_WIDTH}
+      >
         {capitalizeText(dateText)}
       </Text>
       <ZoneCaption />

@@ -13,14 +13,14 @@ export function TwilightCard({ day }) {
   const locale = useLocale()
   const { t } = locale
   const rows = buildTwilightRows(day, useSettings().goldenHourEnabled, locale)
-  const { isNarrow, isLargeText } = useScreenMetrics()
+  const { isNarrow, isLargeText, fontScale } = useScreenMetrics()
   // Without room for three columns, the times go under the name.
   const isStacked = isNarrow || isLargeText
   const shownRows = rows.filter(({ isAbsent }) => !(isStacked && isAbsent))
   const rowClass = isStacked ? 'gap-1.5' : 'flex-row items-center'
   const cellsClass = isStacked ? 'flex-row gap-1' : 'flex-1 flex-row gap-1'
   const cellClass = isStacked ? 'flex-1' : 'flex-1 text-right'
-  const nameStyle = isStacked ? null : { width: NAME_WIDTH }
+  const nameStyle = isStacked ? null : { width: NAME_WIDTH * fontScale }
 
   if (rows.every(({ isAbsent }) => isAbsent)) {
     return (

@@ -36,6 +36,17 @@ const definePurchase = (billing) =>
 const defineWidget = (scene) =>
   definePresses('subscribed', ['widget.appearance'], { height: 1020, ...scene })
 
+/** The in-app preview never expires, so this gives it a snapshot that covers no date. */
+function emptyPreviewSnapshot(page) {
+  return page.route('**/index-*.js', async (route) => {
+    const response = await route.fetch()
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace('dayCount:1}', 'dayCount:0}'),
+    })
+  })
+}
+
 export const SETTINGS_SCENES = {
   'settings-free': defineSettings('free', { height: 1800 }),
   'settings-trial': defineSettings('trial'),
@@ -71,5 +82,6 @@ export const SETTINGS_SCENES = {
     places: ['Longyearbyen'],
     overrides: { now: '2027-06-21T10:00:00Z' },
   }),
+  'widget-expired': defineWidget({ beforeLoad: emptyPreviewSnapshot }),
   'widget-no-place': defineWidget({ places: [] }),
 }
