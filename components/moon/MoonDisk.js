@@ -18,8 +18,8 @@ export function MoonDisk({ moonDay, latitude }) {
   const { colors } = useTheme()
   return (
     <Svg width={68} height={68} viewBox='-34 -34 68 68'>
-      <Circle r={33} fill={colors.sunset} fillOpacity={0.04 + 0.1 * moonDay.illumination} />
-      <Circle r={RADIUS} fill={colors.night} stroke={colors.track} />
+      <Circle r={33.5} fill={colors.night} stroke={colors.border} />
+      <Circle r={RADIUS} fill={colors.astronomical} />
       <Path d={buildMoonPath(moonDay, latitude, RADIUS)} fill={colors.moon} />
       <G fill={colors.night} fillOpacity={0.12} transform={`rotate(${latitude < 0 ? 180 : 0})`}>
         {MARIA.map(([x, y, radius]) => (

@@ -59,6 +59,7 @@ export function TwilightCard({ day }) {
               <Text
                 key={index}
                 variant='callout'
+                size={locale.hourCycle === 'h12' ? 13.5 : null}
                 className={cells.length === 1 && !isStacked ? 'flex-1 pl-4 text-center' : cellClass}
               >
                 {cell}

@@ -3,7 +3,7 @@ import { abbreviateSearchKey, createSearchKey } from '../../utils/towns/searchKe
 import { encodeNameEntry } from '../../utils/towns/townFormat'
 
 const ALTERNATE_NAME_MIN_POPULATION = 40_000
-const WORD_MATCH_MIN_POPULATION = 15_000
+const WORD_MATCH_MIN_POPULATION = 100_000
 const POLAR_LATITUDE_DEG = 63
 // A prefix of more entries than this gets precomputed results.
 const MAX_SCANNED_ENTRY_COUNT = 200
