@@ -32,7 +32,7 @@ export function findIntervals(isMatch, range, stepMs) {
   return intervals
 }
 
-/** The first instant from `startMs` at which an angle that gains 360° per `periodMs` is reached. */
+/** When an angle that gains 360° per `periodMs` first reaches `targetDeg` after `startMs`. */
 export function findNextAngleTime({ getAngleDeg, periodMs, targetDeg, startMs }) {
   const msPerDeg = periodMs / 360
   let timeMs = startMs + wrapDegrees(targetDeg - getAngleDeg(startMs)) * msPerDeg

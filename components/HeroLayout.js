@@ -4,7 +4,7 @@ import { ScreenFrame } from './ScreenFrame'
 import { StaticSky } from './sky/StaticSky'
 import { useScreenMetrics } from './useScreenMetrics'
 
-/** A full screen on the sky layer `sky`. `footer` stays in view, unless large text needs the room. */
+/** A full screen on the sky layer `sky`. `footer` stays in view, except with large text. */
 export function HeroLayout({ sky, footer, corner, isCentered = true, children }) {
   const insets = useSafeAreaInsets()
   const { isLargeText } = useScreenMetrics()

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native'
 import { Text } from './Text'
 
-/** `options` is { value, label }[]. In a row it must be `isInline`, or Yoga gives it every point. */
+/** `options` is { value, label }[]. Unless `isInline`, it takes the whole available width. */
 export function SegmentedControl({ label, options, value, onChange, isInline = false }) {
   return (
     <View

@@ -8,7 +8,7 @@ import { useServices } from '../contexts/ServicesContext'
 import { useTheme } from '../contexts/ThemeContext'
 import { RootStack } from './RootStack'
 
-/** A tap on a notification or a widget leads to the Sun screen. A cold start begins there anyway. */
+/** A tap on a notification or a widget opens the Sun screen, where a cold start also begins. */
 function useExternalTaps(navigationRef) {
   const { notifier, links } = useServices()
   useEffect(() => {

@@ -1,6 +1,6 @@
 // Draws the icons and the Android widget picker previews into assets/.
 import { DEFAULT_THEME } from '../theme/themes'
-import { LOGO_ARCS, LOGO_SUN_ANGLE_DEG } from '../utils/dialArcs'
+import { LOGO_DIAL } from '../utils/dialArcs'
 import { buildMiniDialSvg } from '../utils/miniDialSvg'
 import { openPreview, runWithPreview } from './preview'
 import { openTab, pressButton } from './previewActions'
@@ -37,14 +37,7 @@ const ICONS = [
 ]
 
 async function drawIcon(browser, { name, size, scale, background = 'none', palette = colors }) {
-  const svg = buildMiniDialSvg({
-    id: 'logo',
-    arcs: LOGO_ARCS,
-    sunAngleDeg: LOGO_SUN_ANGLE_DEG,
-    isSunUp: true,
-    colors: palette,
-    variant: 'icon',
-  })
+  const svg = buildMiniDialSvg({ ...LOGO_DIAL, id: 'logo', colors: palette })
   const page = await browser.newPage({ viewport: { width: size, height: size } })
   const style = `display:grid;margin:0;padding:${(size * (1 - scale)) / 2}px;background:${background}`
   await page.setContent(`<!doctype html><body style="${style}">${svg}</body>`)

@@ -34,4 +34,6 @@ export const LOGO_ARCS = LOGO_PHASE_STARTS.map(([phase, startDeg], index) => ({
   startDeg,
   endDeg: LOGO_PHASE_STARTS[index + 1]?.[1] ?? 360,
 }))
-export const LOGO_SUN_ANGLE_DEG = 220
+
+/** The logo as arguments of buildMiniDialSvg. */
+export const LOGO_DIAL = { arcs: LOGO_ARCS, sunAngleDeg: 220, isSunUp: true, variant: 'icon' }

@@ -1,4 +1,4 @@
-/** A waxing moon is lit from the right in the northern hemisphere, and from the left south of it. */
+/** A waxing moon is lit from the right north of the equator, and from the left south of it. */
 export function isLitFromRight(phaseDeg, latitude) {
   const isWaxing = phaseDeg < 180
   return latitude >= 0 ? isWaxing : !isWaxing

@@ -17,7 +17,7 @@ const FONT_ASSETS = {
   ...Ionicons.font,
 }
 
-/** Holds the splash until the fonts and the stored state have loaded, and waits for nothing else. */
+/** Holds the splash until the fonts and the stored state have loaded. */
 export function LaunchGate({ children }) {
   const { storage, logger } = useServices()
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { DEFAULT_THEME } from '../../theme/themes'
-import { LOGO_ARCS, LOGO_SUN_ANGLE_DEG } from '../../utils/dialArcs'
+import { LOGO_DIAL } from '../../utils/dialArcs'
 import { MiniDial } from '../dial/MiniDial'
 
 // The `imageWidth` of the native splash in app.config.js, so the handover is invisible.
@@ -36,14 +36,7 @@ export function SplashOverlay({ isLeaving }) {
   if (isFinished) return null
   return (
     <Animated.View style={[StyleSheet.absoluteFill, OVERLAY_STYLE, exitStyle]}>
-      <MiniDial
-        arcs={LOGO_ARCS}
-        sunAngleDeg={LOGO_SUN_ANGLE_DEG}
-        isSunUp
-        colors={colors}
-        variant='icon'
-        size={LOGO_SIZE}
-      />
+      <MiniDial {...LOGO_DIAL} colors={colors} size={LOGO_SIZE} />
     </Animated.View>
   )
 }

@@ -7,7 +7,7 @@ import { usePaywall } from '../../contexts/PaywallContext'
 import { useServices } from '../../contexts/ServicesContext'
 import { useTheme } from '../../contexts/ThemeContext'
 import { useLinks } from '../../contexts/useLinks'
-import { LOGO_ARCS } from '../../utils/dialArcs'
+import { LOGO_DIAL } from '../../utils/dialArcs'
 import { joinLabel } from '../../utils/format/text'
 import { formatSubscriptionStatus } from '../../utils/subscriptionText'
 import { MiniDial } from '../dial/MiniDial'
@@ -43,14 +43,7 @@ export function FullAccessCard() {
         style={StyleSheet.absoluteFill}
       />
       <View className='absolute inset-0 rounded-card border border-border' />
-      <MiniDial
-        arcs={LOGO_ARCS}
-        sunAngleDeg={297}
-        isSunUp
-        colors={colors}
-        variant='icon'
-        size={54}
-      />
+      <MiniDial {...LOGO_DIAL} sunAngleDeg={297} colors={colors} size={54} />
       <View className='flex-1'>
         <Text variant='subheading'>{t('subscription.title')}</Text>
         <Text variant='secondary' color='skyMuted'>

@@ -3,7 +3,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 import { useLocale } from '../../contexts/LocaleContext'
 import { THEMES } from '../../theme/themes'
-import { LOGO_ARCS, LOGO_SUN_ANGLE_DEG } from '../../utils/dialArcs'
+import { LOGO_DIAL } from '../../utils/dialArcs'
 import { joinLabel } from '../../utils/format/text'
 import { MiniDial } from '../dial/MiniDial'
 import { Icon } from '../Icon'
@@ -21,14 +21,7 @@ const Swatch = memo(function Swatch({ colors, size }) {
       colors={[colors.skyDayTop, colors.skyDayBottom]}
       style={[SWATCH_STYLE, { width: size, height: size }]}
     >
-      <MiniDial
-        arcs={LOGO_ARCS}
-        sunAngleDeg={LOGO_SUN_ANGLE_DEG}
-        isSunUp
-        colors={colors}
-        variant='icon'
-        size={size * 0.8}
-      />
+      <MiniDial {...LOGO_DIAL} colors={colors} size={size * 0.8} />
     </LinearGradient>
   )
 })

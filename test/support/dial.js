@@ -4,8 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createRange } from '../../utils/collections'
 import { advanceTime, runAction, SCREEN_WIDTH } from './app'
 
-export const DEG_PER_HOUR = 15
-
+const DEG_PER_HOUR = 15
 const CENTER = (SCREEN_WIDTH - 16) / 2
 const STEP_DEG = 15
 

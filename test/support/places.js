@@ -13,7 +13,6 @@ export const NEW_YORK = definePlace(
 )
 export const SYDNEY = definePlace('Sydney', 'Australia', -33.8679, 151.2073, 'Australia/Sydney')
 export const SINGAPORE = definePlace('Singapore', '', 1.2897, 103.8501, 'Asia/Singapore')
-export const SANTIAGO = definePlace('Santiago', 'Chile', -33.4569, -70.6483, 'America/Santiago')
 export const KATHMANDU = definePlace('Kathmandu', 'Nepal', 27.7017, 85.3206, 'Asia/Kathmandu')
 export const DELHI = definePlace('Delhi', 'India', 28.6519, 77.2315, 'Asia/Kolkata')
 export const REYKJAVIK = definePlace(

@@ -5,7 +5,7 @@ import { formatTime } from './times'
 const MAX_TITLE_LENGTH = 17
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' }
 
-/** `style` is a key of `datePatterns`: "long", "short", "dayMonth", "shortWithYear" or "withYear". */
+/** `style` is a key of `datePatterns`: for example "long" or "dayMonth". */
 export function formatDate(date, style, locale) {
   const { year, month, day, weekday } = parseDate(date)
   const fields = {
