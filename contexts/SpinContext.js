@@ -74,11 +74,12 @@ export function SpinProvider({ place, children }) {
       const isNow = targetMs === nowMs
       spunAngle.value = angle.value
       isSpun.value = true
-      glideTargetMs.value = targetMs
       spunAngle.value = withTiming(convertTimeToSpinAngle(days, targetMs), GLIDE, (isFinished) => {
         glideTargetMs.value = null
         if (isFinished && isNow) isSpun.value = false
       })
+      // Set last, because replacing a running glide calls its callback.
+      glideTargetMs.value = targetMs
     }
 
     /** Without an animation, so a screen reader announces the final value. */
@@ -87,10 +88,11 @@ export function SpinProvider({ place, children }) {
       isSpun.value = true
     }
 
-    /** Keeps the time of day, which during a glide is that of the glide's target. */
+    /** The selected time, or during a glide the time at which it will end. */
+    const getTargetMs = () => glideTargetMs.value ?? convertSpinAngleToTime(days, angle.value)
+
     function glideToDay({ date, timeZone }) {
-      const timeMs = glideTargetMs.value ?? convertSpinAngleToTime(days, angle.value)
-      glideToTime(getInstantMs(date, getMinuteOfDay(timeMs, timeZone), timeZone))
+      glideToTime(getInstantMs(date, getMinuteOfDay(getTargetMs(), timeZone), timeZone))
     }
 
     return {
@@ -104,6 +106,7 @@ export function SpinProvider({ place, children }) {
       azimuth,
       isSpun,
       spunAngle,
+      getTargetMs,
       glideToTime,
       glideToDay,
       jumpToTime,

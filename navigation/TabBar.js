@@ -16,7 +16,7 @@ export function TabBar({ state, navigation, insets }) {
       className='flex-row border-t border-border bg-tab-bar'
       style={{ paddingBottom: Math.max(insets.bottom - 6, 4) }}
     >
-      {state.routes.map(({ name }, index) => {
+      {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index
         const color = isSelected ? 'text' : 'muted'
         return (
@@ -25,7 +25,10 @@ export function TabBar({ state, navigation, insets }) {
             role={TAB_ROLE}
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
+              navigation.navigate(name)
+            }}
             className='flex-1 items-center gap-0.5 pt-1.5 active:opacity-60'
           >
             <View

@@ -11,6 +11,7 @@ import { ListGroup } from '../components/ListGroup'
 import { NavigationItem } from '../components/ListItem'
 import { NoPlaceState } from '../components/NoPlaceState'
 import { ScreenFrame } from '../components/ScreenFrame'
+import { useTabScroll } from '../components/useTabScroll'
 import { useToday } from '../contexts/ClockContext'
 import { useAccess } from '../contexts/EntitlementContext'
 import { useLocale } from '../contexts/LocaleContext'
@@ -23,6 +24,7 @@ function PlaceCalendar({ place, navigation }) {
   const { runWithAccess } = usePaywall()
   const today = useToday(place.timeZone)
   const paging = useMonthPaging(today)
+  const { scrollRef, scrollToTop } = useTabScroll()
   const openDate = useCallback(
     (date) => runWithAccess('dateDetail', () => navigation.navigate('DateDetail', { date })),
     [navigation, runWithAccess]
@@ -34,13 +36,19 @@ function PlaceCalendar({ place, navigation }) {
   return (
     <ScreenFrame>
       <CalendarHeader place={place} paging={paging} />
-      <ScrollView contentContainerStyle={{ paddingBottom: 16 }}>
+      <ScrollView ref={scrollRef} contentContainerStyle={{ paddingBottom: 16 }}>
         <View className='mb-3'>
           <WeekdayHeadings />
           <MonthPager paging={paging} renderMonth={renderMonth} />
         </View>
         <CardStack>
-          <YearOverview place={place} today={today} paging={paging} onDatePress={openDate} />
+          <YearOverview
+            place={place}
+            today={today}
+            paging={paging}
+            onMonthChange={scrollToTop}
+            onDatePress={openDate}
+          />
           <ListGroup>
             <NavigationItem
               icon='compass'

@@ -8,13 +8,15 @@ import { DisplayGroup } from '../components/settings/DisplayGroup'
 import { FullAccessCard } from '../components/settings/FullAccessCard'
 import { NotificationsGroup } from '../components/settings/NotificationsGroup'
 import { WidgetGroup } from '../components/settings/WidgetGroup'
+import { useTabScroll } from '../components/useTabScroll'
 import { useLocale } from '../contexts/LocaleContext'
 
 export function SettingsScreen() {
   const { t } = useLocale()
+  const { scrollRef } = useTabScroll()
   return (
     <ScreenFrame>
-      <ScrollView contentContainerStyle={{ paddingBottom: 20 }}>
+      <ScrollView ref={scrollRef} contentContainerStyle={{ paddingBottom: 20 }}>
         <ScreenTitle>{t('tabs.Settings')}</ScreenTitle>
         <CardStack>
           <FullAccessCard />

@@ -1,5 +1,3 @@
-import { useRef } from 'react'
-import { useReducedMotion } from 'react-native-reanimated'
 import { SunDial } from '../components/dial/SunDial'
 import { NoPlaceState } from '../components/NoPlaceState'
 import { PlaceNotices } from '../components/places/PlaceNotices'
@@ -7,17 +5,16 @@ import { LiveSkyLayout } from '../components/sky/LiveSkyLayout'
 import { DayChips } from '../components/sun/DayChips'
 import { SunCards } from '../components/sun/SunCards'
 import { SunHeader } from '../components/sun/SunHeader'
+import { useTabScroll } from '../components/useTabScroll'
 import { usePlaces } from '../contexts/PlacesContext'
 import { SelectionProvider } from '../contexts/SelectionContext'
 import { SpinProvider } from '../contexts/SpinContext'
 
 export function SunScreen() {
   const { activePlace } = usePlaces()
-  const scrollRef = useRef(null)
-  const isMotionReduced = useReducedMotion()
+  const { scrollRef, scrollToTop } = useTabScroll()
   if (!activePlace) return <NoPlaceState />
 
-  const scrollToDial = () => scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced })
   const header = (
     <>
       <SunHeader />
@@ -31,7 +28,7 @@ export function SunScreen() {
     <SpinProvider key={activePlace.id} place={activePlace}>
       <SelectionProvider>
         <LiveSkyLayout header={header} scrollRef={scrollRef}>
-          <SunCards place={activePlace} onDialMove={scrollToDial} />
+          <SunCards place={activePlace} onDialMove={scrollToTop} />
         </LiveSkyLayout>
       </SelectionProvider>
     </SpinProvider>

@@ -1,7 +1,6 @@
 import { DAY_MS } from '../astronomy/time'
 import { formatDayAndTime } from './format/dates'
 import { formatDayLength, formatDayLengthChange } from './format/durations'
-import { joinDetails } from './format/text'
 import { formatTime } from './format/times'
 import { formatZoneLabel } from './format/zones'
 import { planNotifications } from './notificationPlan'
@@ -55,5 +54,5 @@ export function formatNextAlert(preference, place, nowMs, locale) {
   if (!next) return locale.t('notifications.noneDue')
   const time = formatDayAndTime(next.triggerMs, nowMs, place.timeZone, locale)
   const zoneLabel = formatZoneLabel(place.timeZone, next.triggerMs, locale)
-  return joinDetails(locale.t('notifications.next', { time }), zoneLabel)
+  return [locale.t('notifications.next', { time }), zoneLabel].filter(Boolean).join('\n')
 }

@@ -19,7 +19,7 @@ const EXTREME_ICONS = {
 }
 
 /** The chart of the visible year, the next solstice or equinox, and the year's extremes. */
-export function YearOverview({ place, today, paging, onDatePress }) {
+export function YearOverview({ place, today, paging, onMonthChange, onDatePress }) {
   const locale = useLocale()
   const { t } = locale
   const { year, month } = paging.yearMonth
@@ -31,6 +31,11 @@ export function YearOverview({ place, today, paging, onDatePress }) {
     time: formatTime(season.timeMs, place.timeZone, locale),
   })
   const [longest, shortest] = chart.extremes
+
+  function showMonth(targetMonth) {
+    paging.setMonthIndex(paging.monthIndex + targetMonth - month)
+    onMonthChange()
+  }
 
   return (
     <View className='gap-2.5'>
@@ -47,7 +52,7 @@ export function YearOverview({ place, today, paging, onDatePress }) {
           })}
           today={today}
           month={month}
-          onMonthPress={(target) => paging.setMonthIndex(paging.monthIndex + target - month)}
+          onMonthPress={showMonth}
         />
       </InfoCard>
       <ListGroup>

@@ -13,7 +13,7 @@ import { useLocale } from '../../contexts/LocaleContext'
 import { usePaywall } from '../../contexts/PaywallContext'
 import { useServices } from '../../contexts/ServicesContext'
 import { useSpin } from '../../contexts/SpinContext'
-import { convertSpinAngleToTime } from '../../utils/dialTimeline'
+import { convertSpinAngleToTime, findTimelineDay } from '../../utils/dialTimeline'
 
 const CAPTION_DURATION_MS = 2500
 const NUDGE_DEG = 5
@@ -21,7 +21,7 @@ const ACCESSIBILITY_STEP_MS = 30 * MINUTE_MS
 
 /** What the dial does on the JavaScript thread: taps, screen-reader steps and its limits. */
 export function useDialActions() {
-  const { days, minMs, maxMs, angle, glideToTime, jumpToTime } = useSpin()
+  const { days, minMs, maxMs, getTargetMs, glideToTime, jumpToTime } = useSpin()
   const { futureDays } = useAccess()
   const { openPaywall } = usePaywall()
   const { haptics } = useServices()
@@ -52,8 +52,8 @@ export function useDialActions() {
     }
 
     function handleTap(angleDeg) {
-      const dayStartAngleDeg = Math.floor(angle.value / 360) * 360
-      glideToTime(Math.min(convertSpinAngleToTime(days, dayStartAngleDeg + angleDeg), maxMs))
+      const { startAngleDeg } = findTimelineDay(days, getTargetMs())
+      glideToTime(Math.min(convertSpinAngleToTime(days, startAngleDeg + angleDeg), maxMs))
     }
 
     function handleStep(selectedMs, direction) {
@@ -64,9 +64,9 @@ export function useDialActions() {
 
     return { handleLimit, handleTap, handleStep }
   }, [
-    angle,
     days,
     futureDays,
+    getTargetMs,
     glideToTime,
     haptics,
     jumpToTime,

@@ -22,6 +22,8 @@ export function useSpinGesture({ size, onLimit, onTap }) {
   const touchAngle = useSharedValue(0)
   const overshoot = useSharedValue(0)
   const hasReachedLimit = useSharedValue(false)
+  const isCoasting = useSharedValue(false)
+  const hasStoppedCoasting = useSharedValue(false)
 
   return useMemo(() => {
     const pan = createDiskPan(size)
@@ -29,7 +31,8 @@ export function useSpinGesture({ size, onLimit, onTap }) {
       .onBegin((event) => {
         'worklet'
         const touch = convertTouchToPolar(event, size)
-        if (touch.radius <= TOUCH_RADIUS) cancelAnimation(spunAngle)
+        hasStoppedCoasting.value = isCoasting.value && touch.radius <= TOUCH_RADIUS
+        if (hasStoppedCoasting.value) cancelAnimation(spunAngle)
         touchAngle.value = touch.angleDeg
         overshoot.value = 0
         hasReachedLimit.value = false
@@ -62,7 +65,9 @@ export function useSpinGesture({ size, onLimit, onTap }) {
           velocity: clamp(velocity, -MAX_FLING_DEG_PER_SEC, MAX_FLING_DEG_PER_SEC),
           clamp: [minAngleDeg, maxAngleDeg],
         }
+        isCoasting.value = true
         spunAngle.value = withDecay(config, (isFinished) => {
+          isCoasting.value = false
           const isAtLimit = spunAngle.value === (velocity > 0 ? maxAngleDeg : minAngleDeg)
           if (isFinished && isAtLimit) scheduleOnRN(onLimit, Math.sign(velocity), true)
         })
@@ -75,13 +80,15 @@ export function useSpinGesture({ size, onLimit, onTap }) {
         'worklet'
         const { angleDeg, radius } = convertTouchToPolar(event, size)
         const isOnRing = radius >= TAP_MIN_RADIUS && radius <= TOUCH_RADIUS
-        if (isSuccessful && isOnRing) scheduleOnRN(onTap, angleDeg)
+        if (isSuccessful && isOnRing && !hasStoppedCoasting.value) scheduleOnRN(onTap, angleDeg)
       })
 
     return Gesture.Race(pan, tap)
   }, [
     angle,
     hasReachedLimit,
+    hasStoppedCoasting,
+    isCoasting,
     isSpun,
     maxAngleDeg,
     minAngleDeg,

@@ -67,7 +67,7 @@ export function PlaceCard({ place, isActive, isLocked, ...props }) {
           <Text variant='subheading' numberOfLines={2} className='shrink'>
             {summary.name}
           </Text>
-          {place.isCurrentLocation && <Icon name='navigate' size={13} />}
+          {place.isCurrentLocation && !isActive && <Icon name='navigate' size={13} />}
           {isActive && <Icon name='checkmark-circle' size={17} color='positive' />}
         </View>
         {place.subtitle !== '' && (

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useEffect, useRef } from 'react'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useLocale } from '../../contexts/LocaleContext'
@@ -12,8 +12,12 @@ export const PLACE_ACTIONS = [
 ]
 
 /** `onAction(name, place)` receives "select", "menu", "rename" or "delete". */
-export const PlaceRow = memo(function PlaceRow({ place, onAction, ...props }) {
+export const PlaceRow = memo(function PlaceRow({ place, isSwiped, onSwipe, onAction, ...props }) {
   const { t } = useLocale()
+  const swipeableRef = useRef(null)
+
+  // Closes the row when another one opens, or the user leaves the tab.
+  useEffect(() => (isSwiped ? swipeableRef.current.close : undefined), [isSwiped])
 
   // Screen readers reach these through the card's accessibility actions.
   const renderActions = (_progress, _translation, swipeable) => (
@@ -39,7 +43,13 @@ export const PlaceRow = memo(function PlaceRow({ place, onAction, ...props }) {
   )
 
   return (
-    <Swipeable renderRightActions={renderActions} overshootRight={false} rightThreshold={40}>
+    <Swipeable
+      ref={swipeableRef}
+      onSwipeableWillOpen={() => onSwipe(place.id)}
+      renderRightActions={renderActions}
+      overshootRight={false}
+      rightThreshold={40}
+    >
       <PlaceCard
         place={place}
         onPress={() => onAction('select', place)}

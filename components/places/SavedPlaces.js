@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useState } from 'react'
 import { FlatList, View } from 'react-native'
 import { useAccess } from '../../contexts/EntitlementContext'
 import { useLocale } from '../../contexts/LocaleContext'
@@ -6,6 +8,7 @@ import { findFreePlace, isPlaceLocked } from '../../utils/access'
 import { EmptyState } from '../EmptyState'
 import { GroupTitle } from '../ListGroup'
 import { Text } from '../Text'
+import { useTabScroll } from '../useTabScroll'
 import { CurrentLocationItem } from './CurrentLocationItem'
 import { PlaceRow } from './PlaceRow'
 
@@ -15,6 +18,9 @@ export function SavedPlaces({ onAction, onLocated }) {
   const { places, activePlace } = usePlaces()
   const freePlace = findFreePlace(places, activePlace?.id)
   const hasPlaces = places.length > 0
+  const { scrollRef } = useTabScroll()
+  const [swipedPlaceId, setSwipedPlaceId] = useState(null)
+  useFocusEffect(useCallback(() => () => setSwipedPlaceId(null), []))
 
   const renderPlace = ({ item: place }) => (
     <View className='mb-2.5'>
@@ -22,12 +28,15 @@ export function SavedPlaces({ onAction, onLocated }) {
         place={place}
         isActive={place.id === activePlace.id}
         isLocked={isPlaceLocked(place, freePlace, access)}
+        isSwiped={place.id === swipedPlaceId}
+        onSwipe={setSwipedPlaceId}
         onAction={onAction}
       />
     </View>
   )
   return (
     <FlatList
+      ref={scrollRef}
       data={places}
       renderItem={renderPlace}
       initialNumToRender={3}

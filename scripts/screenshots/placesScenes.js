@@ -32,6 +32,9 @@ async function chooseFromMenu(page, name) {
 export const PLACES_SCENES = {
   'places-empty': definePlaces({ places: [] }),
   'places-list': definePlaces({}),
+  'places-current-location': definePlaces({
+    places: [{ query: 'Oslo', name: 'Current location', isCurrentLocation: true }, 'Kyoto'],
+  }),
   'places-swiped': definePlaces({
     act: (page) => swipeLeft(page, page.getByRole('button', { name: 'Kyoto' }), 200),
   }),

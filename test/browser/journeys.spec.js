@@ -67,6 +67,19 @@ test('a swipe on a place reveals Delete', async ({ page, openApp }) => {
   await expect(page.getByText('Kyoto deleted')).toBeVisible()
 })
 
+test('swiping a second place closes the first', async ({ page, openApp }) => {
+  await openApp({ places: 'Oslo;Kyoto;Lima', billing: 'subscribed' })
+  await openTab(page, 'Places')
+  const firstCard = page.getByRole('button', { name: 'Kyoto' })
+  const getLeftEdge = async () => (await firstCard.boundingBox()).x
+  await swipeLeft(page, firstCard, 200)
+  await expect.poll(getLeftEdge).toBeLessThan(0)
+
+  await swipeLeft(page, page.getByRole('button', { name: 'Lima' }), 200)
+
+  await expect.poll(getLeftEdge).toBeGreaterThan(0)
+})
+
 test('a swipe pages the calendar', async ({ page, openApp }) => {
   await openApp({ places: 'Oslo' })
   await openTab(page, 'Calendar')

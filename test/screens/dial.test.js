@@ -100,6 +100,15 @@ describe('a fling', () => {
     expect(getDialValue()).toContain('Saturday 10 April')
   })
 
+  test('is stopped, not redirected, by a touch on the ring', async () => {
+    await launchApp({ billing: 'subscribed' })
+    await spinDial(1, 3000)
+
+    await tapDial(6)
+
+    expect(getDialValue()).toMatch(/^2\d:\d\d, Friday 9 April/)
+  })
+
   test('stops a free user at 23:59 without the Paywall', async () => {
     await launchApp()
 
@@ -150,6 +159,15 @@ test('a day chip pressed during a glide keeps the time of day', async () => {
   await finishGlide()
 
   expect(getDialValue()).toMatch(/^15:20, Sunday 11 April/)
+})
+
+test('a tap on the ring during a glide applies to the day that the glide leads to', async () => {
+  await launchApp({ billing: 'subscribed' })
+  await pressControl('Tuesday 13 April')
+
+  await tapDial(18)
+
+  expect(getDialValue()).toMatch(/^18:00, Tuesday 13 April/)
 })
 
 test('the last day chip stops at now + 120 h', async () => {

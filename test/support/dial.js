@@ -35,6 +35,9 @@ export function spinDial(hourCount, velocityX = 0) {
 
 export async function tapDial(hour, radius) {
   const touch = createTouch(hour, radius)
+  // Every touch also begins the pan, which then fails.
+  const panEvents = [State.BEGAN, State.FAILED].map((state) => ({ ...touch, state }))
+  fireGestureHandler(getByGestureTestId('dial-pan'), panEvents)
   await fireGesture(
     'dial-tap',
     [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ ...touch, state }))
