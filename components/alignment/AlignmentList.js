@@ -52,7 +52,7 @@ export function AlignmentList({ kind, matches, range, timeZone, onDatePress }) {
           icon='compass'
           iconColor='golden'
           title={t(`alignment.impossible.${kind}`)}
-          message={t(`alignment.range.${kind}`, { from, to })}
+          message={t(`alignment.${from === to ? 'single' : 'range'}.${kind}`, { from, to })}
         />
       </InfoCard>
     )

@@ -65,7 +65,7 @@ export function CompassRing({ bearingDeg, range, onChange }) {
           >
             <Pointer />
           </View>
-          <Text variant='display' allowFontScaling={false}>
+          <Text variant='display' size={size * 0.14} allowFontScaling={false}>
             {formatAzimuth(bearingDeg)}
           </Text>
           <Text variant='callout' color='muted' allowFontScaling={false}>

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useAccess } from '../../contexts/EntitlementContext'
 import { useLocale } from '../../contexts/LocaleContext'
@@ -15,12 +15,15 @@ import {
 } from '../../utils/placeRules'
 import { useSingleFlight } from '../useSingleFlight'
 
+// The second tap of a double tap on Delete or Save lands on whichever card is then under it.
+const DOUBLE_TAP_MS = 300
+
 /**
  * What the user can do on the Places screen. `onActivated` follows a change of the active place.
  * `sheet` is the open sheet, as { type, place }: "menu", "rename" or "limit".
  */
 export function usePlaceActions(onActivated) {
-  const { storage } = useServices()
+  const { storage, clock } = useServices()
   const { t } = useLocale()
   const { places, activePlace } = usePlaces()
   const access = useAccess()
@@ -29,6 +32,7 @@ export function usePlaceActions(onActivated) {
   const setToast = useSetToast()
   const [, runOnce] = useSingleFlight()
   const [sheet, setSheet] = useState(null)
+  const lastEditMsRef = useRef(0)
   const freePlace = findFreePlace(places, activePlace?.id)
   const closeSheet = () => setSheet(null)
 
@@ -47,6 +51,7 @@ export function usePlaceActions(onActivated) {
   }
 
   function selectPlace(place) {
+    if (Math.abs(clock.getNowMs() - lastEditMsRef.current) < DOUBLE_TAP_MS) return
     async function activatePlace() {
       if (await attemptAction(storage.activatePlace(place.id))) onActivated()
     }
@@ -55,6 +60,7 @@ export function usePlaceActions(onActivated) {
   }
 
   async function deletePlace(place) {
+    lastEditMsRef.current = clock.getNowMs()
     if (!(await attemptAction(storage.deletePlace(place.id)))) return
     const undoDeletion = () =>
       attemptAction(storage.restorePlace(place, place.id === activePlace.id))
@@ -80,6 +86,7 @@ export function usePlaceActions(onActivated) {
     },
 
     async renamePlace(place, text) {
+      lastEditMsRef.current = clock.getNowMs()
       const changes = { name: normalizePlaceName(text) }
       if (await attemptAction(storage.updatePlace(place.id, changes))) closeSheet()
     },

@@ -47,7 +47,7 @@ export function SunHeader() {
       <Text
         variant='callout'
         color='skyMuted'
-        className='-mt-1'
+        className='-mt-0.5'
         numberOfLines={1}
         maxFontSizeMultiplier={contentWidth / LONGEST_DATE_WIDTH}
       >

@@ -58,6 +58,10 @@ export default {
       sunrise: 'Here it rises between {{from}} and {{to}}.',
       sunset: 'Here it sets between {{from}} and {{to}}.',
     },
+    single: {
+      sunrise: 'Here it rises only at {{from}}.',
+      sunset: 'Here it sets only at {{from}}.',
+    },
     note: 'Bearings are from true north, for a flat horizon.',
   },
 }

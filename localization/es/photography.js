@@ -58,6 +58,10 @@ export default {
       sunrise: 'Aquí sale entre {{from}} y {{to}}.',
       sunset: 'Aquí se pone entre {{from}} y {{to}}.',
     },
+    single: {
+      sunrise: 'Aquí solo sale por {{from}}.',
+      sunset: 'Aquí solo se pone por {{from}}.',
+    },
     note: 'Rumbos desde el norte geográfico, con horizonte llano.',
   },
 }

@@ -58,6 +58,10 @@ export default {
       sunrise: 'Ici, il se lève entre {{from}} et {{to}}.',
       sunset: 'Ici, il se couche entre {{from}} et {{to}}.',
     },
+    single: {
+      sunrise: 'Ici, il ne se lève qu’à {{from}}.',
+      sunset: 'Ici, il ne se couche qu’à {{from}}.',
+    },
     note: 'Directions depuis le nord géographique, pour un horizon plat.',
   },
 }

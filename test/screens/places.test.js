@@ -146,6 +146,15 @@ describe('deleting', () => {
     expect(getPlaceCard('Kyoto')).toBeSelected()
   })
 
+  test('with a double tap does not select the place that moves up', async () => {
+    await openPlaces()
+    await performAccessibilityAction(getPlaceCard('Kyoto'), 'delete')
+
+    await pressControl(/^New York/)
+
+    expect(getPlaceCard('Oslo')).toBeSelected()
+  })
+
   test('can be undone', async () => {
     const { storage } = await openPlaces()
     const { places } = storage.getState()

@@ -2,7 +2,7 @@ import { countDaysBetween, getLocalDate, parseDate, roundToMinute } from '../loc
 import { capitalizeText } from './text'
 import { formatTime } from './times'
 
-const MAX_TITLE_LENGTH = 17
+const MAX_TITLE_LENGTH = 16
 const RELATIVE_DAY_KEYS = { '-1': 'date.yesterday', 0: 'date.today', 1: 'date.tomorrow' }
 
 /** `style` is a key of `datePatterns`: for example "long" or "dayMonth". */
